@@ -1,0 +1,103 @@
+package partfile
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"golang.org/x/text/unicode/norm"
+
+	"pinion/internal/gtin"
+)
+
+// Maximum lengths in characters. They equal those of the part form in openapi.yaml.
+const (
+	MaxNameLength    = 120
+	MaxSKULength     = 64
+	MaxBarcodeLength = 64
+)
+
+var (
+	scientificNotationPattern = regexp.MustCompile(`(?i)^\d([.,]\d+E\+?|E\+)\d+$`)
+	// Saving 8.90123E+12 again as a number gives 8901230000000: six digits, then zeros.
+	roundedBarcodePattern   = regexp.MustCompile(`^[1-9]\d{5}0{6,}$`)
+	formattedIntegerPattern = regexp.MustCompile(`^(\d[\d,]*)(\.0+)?$`)
+	formulaErrorPattern     = regexp.MustCompile(`^#(N/A|NAME\?|[A-Z/0]+!|#+)$`)
+)
+
+// missingBarcodeValues are what people and lookup formulas write for a part without a barcode.
+var missingBarcodeValues = []string{"-", "--", "–", "—", "0", "na", "n/a", "n.a.", "nil", "none", "null"}
+
+// NormalizeText composes accents, removes invisible characters and collapses white space to single spaces.
+// It keeps the zero-width joiners that Devanagari uses.
+func NormalizeText(text string) string {
+	visibleText := strings.Map(func(character rune) rune {
+		if unicode.In(character, unicode.Cc, unicode.Cf) &&
+			!unicode.In(character, unicode.White_Space, unicode.Join_Control) {
+			return -1
+		}
+		return character
+	}, text)
+	return norm.NFC.String(strings.Join(strings.Fields(visibleText), " "))
+}
+
+// normalizeIdentifier also removes the notations ="00731" and '00731, which protect leading zeros from Excel.
+func normalizeIdentifier(cell string) string {
+	text := NormalizeText(cell)
+	if quotedText, ok := strings.CutPrefix(text, `="`); ok {
+		return strings.TrimSpace(strings.TrimSuffix(quotedText, `"`))
+	}
+	return strings.TrimSpace(strings.TrimPrefix(text, "'"))
+}
+
+func normalizeBarcode(cell string) string {
+	barcode := normalizeIdentifier(cell)
+	if match := formattedIntegerPattern.FindStringSubmatch(barcode); match != nil {
+		barcode = strings.ReplaceAll(match[1], ",", "")
+	}
+	if slices.Contains(missingBarcodeValues, strings.ToLower(barcode)) {
+		return ""
+	}
+	return gtin.Normalize(barcode)
+}
+
+// The check functions return the cause for which a normalised value is refused, or "" for a valid value.
+
+func checkName(name string) Cause {
+	return checkText(name, MaxNameLength)
+}
+
+func checkSKU(sku string) Cause {
+	if scientificNotationPattern.MatchString(sku) {
+		return CauseScientificNotation
+	}
+	return checkText(sku, MaxSKULength)
+}
+
+func checkBarcode(barcode string) Cause {
+	if barcode == "" {
+		return ""
+	}
+	if scientificNotationPattern.MatchString(barcode) || roundedBarcodePattern.MatchString(barcode) {
+		return CauseScientificNotation
+	}
+	return checkText(barcode, MaxBarcodeLength)
+}
+
+func checkText(text string, maxLength int) Cause {
+	switch {
+	case text == "":
+		return CauseRequired
+	case formulaErrorPattern.MatchString(text):
+		return CauseFormulaError
+	// Excel's plain CSV format writes "?" for each Hindi letter, and bytes that are not UTF-8 for accents.
+	case strings.Contains(text, "??") || strings.ContainsRune(text, utf8.RuneError):
+		return CauseGarbledText
+	case utf8.RuneCountInString(text) > maxLength:
+		return CauseTooLong
+	default:
+		return ""
+	}
+}

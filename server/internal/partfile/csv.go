@@ -1,0 +1,77 @@
+package partfile
+
+import (
+	"encoding/csv"
+	"errors"
+	"fmt"
+	"io"
+	"iter"
+	"strings"
+
+	"golang.org/x/text/encoding/unicode"
+	"golang.org/x/text/transform"
+)
+
+var (
+	csvDelimiters   = []rune{',', ';', '\t', '|'}
+	lineEndReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+)
+
+// parseCSV reads content with the first delimiter that yields a header.
+func parseCSV(content []byte) (Table, error) {
+	decoded, _, err := transform.Bytes(unicode.BOMOverride(unicode.UTF8.NewDecoder()), content)
+	if err != nil {
+		return Table{}, fmt.Errorf("%w: %w", ErrUnreadable, err)
+	}
+	text := lineEndReplacer.Replace(string(decoded))
+	if strings.TrimSpace(text) == "" {
+		return Table{}, ErrEmpty
+	}
+
+	for _, delimiter := range csvDelimiters {
+		if table, err := parseRecords(readCSVRecords(text, delimiter)); !errors.Is(err, ErrHeaderMissing) {
+			return table, err
+		}
+	}
+	if strings.ContainsRune(text, 0) {
+		return Table{}, ErrUnreadable // A binary file, such as an .xls workbook or a photo.
+	}
+	return Table{}, ErrHeaderMissing
+}
+
+func readCSVRecords(text string, delimiter rune) iter.Seq2[record, error] {
+	return func(yield func(record, error) bool) {
+		reader := newCSVReader(text, delimiter)
+		rowNumber := 0
+		for {
+			startOffset := reader.InputOffset()
+			cells, err := reader.Read()
+			if errors.Is(err, io.EOF) {
+				return
+			}
+			recordText := text[startOffset:reader.InputOffset()]
+			// The reader skips empty lines, which a spreadsheet program shows as rows.
+			emptyLineCount := len(recordText) - len(strings.TrimLeft(recordText, "\n"))
+			rowNumber += emptyLineCount + 1
+
+			if errors.Is(err, csv.ErrBareQuote) {
+				// An inch mark, as in 1/2" hose. LazyQuotes is limited to this record: over the whole
+				// file, it would let an unclosed quote merge the following rows into one cell.
+				recordReader := newCSVReader(recordText, delimiter)
+				recordReader.LazyQuotes = true
+				cells, err = recordReader.Read()
+			}
+			if !yield(record{rowNumber: rowNumber, cells: cells, cellCount: len(cells), hasUnbalancedQuote: err != nil}, nil) {
+				return
+			}
+		}
+	}
+}
+
+func newCSVReader(text string, delimiter rune) *csv.Reader {
+	reader := csv.NewReader(strings.NewReader(text))
+	reader.Comma = delimiter
+	reader.FieldsPerRecord = -1
+	reader.TrimLeadingSpace = delimiter != '\t' // With tabs it would drop empty cells.
+	return reader
+}
