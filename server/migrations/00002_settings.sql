@@ -6,7 +6,7 @@ CREATE TABLE settings (
     time_zone          text NOT NULL DEFAULT 'Asia/Kolkata',
     referral_bonus     integer NOT NULL DEFAULT 100 CHECK (referral_bonus >= 0),
     min_redeem         integer NOT NULL DEFAULT 500 CHECK (min_redeem > 0),
-    point_value_paise  integer CHECK (point_value_paise > 0)
+    paise_per_point    integer CHECK (paise_per_point > 0)
 );
 
 INSERT INTO settings DEFAULT VALUES;

@@ -6,8 +6,8 @@ type Settings struct {
 	DistributorName string
 	SupportPhone    *string
 	// TimeZone is an IANA name.
-	TimeZone        string
-	ReferralBonus   int
-	MinRedeem       int
-	PointValuePaise *int
+	TimeZone      string
+	ReferralBonus int
+	MinRedeem     int
+	PaisePerPoint *int
 }

@@ -35,18 +35,18 @@ type User struct {
 	Status  UserStatus
 	Name    string
 	// Mobile is NULL in the row of a deleted account, and empty here.
-	Mobile           string
-	ShopName         *string
-	City             *string
-	Language         string `gorm:"default:en"`
-	RejectReason     *string
-	SuspensionReason *string
-	ReferralCode     string
-	ReferredBy       *uuid.UUID
-	PushToken        *string
-	PINHash          string `gorm:"column:pin_hash"`
-	TokenVersion     int
-	UPIID            *string `gorm:"column:upi_id"`
+	Mobile        string
+	ShopName      *string
+	City          *string
+	Language      string `gorm:"default:en"`
+	RejectReason  *string
+	SuspendReason *string
+	ReferralCode  string
+	ReferredBy    *uuid.UUID
+	PushToken     *string
+	PINHash       string `gorm:"column:pin_hash"`
+	TokenVersion  int
+	UPIID         *string `gorm:"column:upi_id"`
 	// DeletedMobileHash is a keyed hash of the mobile, set at deletion.
 	DeletedMobileHash []byte
 	// PreviousAccountID is the deleted account that had this mobile.
