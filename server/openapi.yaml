@@ -306,8 +306,7 @@ paths:
     post:
       operationId: importParts
       description: >-
-        The body is a CSV or .xlsx file. All rows are imported or none. 400 `import_unreadable`, `import_not_utf8`,
-        `import_no_header`, `import_no_rows`, `import_too_many_rows`, or `import_invalid_rows` with `rowErrors`; 413
+        The body is a CSV or .xlsx file. All rows are imported or none. 400 `import_unreadable`, `import_no_header`, `import_no_rows`, `import_too_many_rows`, or `import_invalid_rows` with `rowErrors`; 413
         `payload_too_large`, packed or unpacked.
       x-access: admin
       x-max-body-bytes: 10485760
@@ -867,7 +866,6 @@ components:
         - sku_taken
         - barcode_taken
         - import_unreadable
-        - import_not_utf8
         - import_no_header
         - import_no_rows
         - import_too_many_rows
@@ -893,7 +891,7 @@ components:
         - range_too_long
     RowError:
       type: object
-      required: [rowNumber, field, code, value]
+      required: [rowNumber, code, value]
       properties:
         rowNumber: { type: integer, description: The 1-based row as a spreadsheet shows it. }
         field: { $ref: '#/components/schemas/RowErrorField' }
@@ -905,11 +903,11 @@ components:
       enum:
         - required
         - too_long
-        - invalid
         - scientific_notation
         - garbled_text
         - formula_error
         - extra_cells
+        - unbalanced_quote
         - duplicate
         - taken
 
