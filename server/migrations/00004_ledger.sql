@@ -16,13 +16,16 @@ CREATE TABLE claims (
 );
 
 CREATE INDEX claims_user_id_idx ON claims (user_id, created_at, id);
-CREATE INDEX claims_created_at_idx ON claims (status, created_at, id);
+CREATE INDEX claims_created_at_idx ON claims (created_at, id);
+CREATE INDEX claims_status_idx ON claims (status, created_at, id);
 CREATE INDEX claims_settled_at_idx ON claims (status, settled_at, id) INCLUDE (points);
 
 CREATE TABLE ledger_entries (
     id                uuid PRIMARY KEY,
     user_id           uuid NOT NULL REFERENCES users,
     created_at        timestamptz NOT NULL,
+    -- The balance that the request returned, for the replay of its idempotency key.
+    balance_after     bigint NOT NULL,
     points            integer NOT NULL,
     type              text NOT NULL,
     code_id           uuid REFERENCES codes,
@@ -49,7 +52,7 @@ CREATE UNIQUE INDEX ledger_entries_claim_id_key ON ledger_entries (claim_id, typ
 CREATE UNIQUE INDEX ledger_entries_referred_user_id_key ON ledger_entries (referred_user_id)
     WHERE referred_user_id IS NOT NULL;
 CREATE UNIQUE INDEX ledger_entries_idempotency_key ON ledger_entries (idempotency_key, user_id)
-    WHERE idempotency_key IS NOT NULL;
+    WHERE idempotency_key IS NOT NULL AND type <> 'adjustment';
 -- The admin sends the key of every adjustment, so those keys are unique across mechanics.
 CREATE UNIQUE INDEX ledger_entries_adjustment_idempotency_key ON ledger_entries (idempotency_key)
     WHERE type = 'adjustment';

@@ -18,6 +18,7 @@ CREATE TABLE fraud_alerts (
 
 CREATE UNIQUE INDEX fraud_alerts_open_key ON fraud_alerts (user_id, type, code_id) NULLS NOT DISTINCT
     WHERE status = 'open';
+CREATE INDEX fraud_alerts_created_at_idx ON fraud_alerts (created_at, id);
 CREATE INDEX fraud_alerts_status_idx ON fraud_alerts (status, created_at, id);
 CREATE INDEX fraud_alerts_type_idx ON fraud_alerts (status, type, created_at, id);
 CREATE INDEX fraud_alerts_user_id_idx ON fraud_alerts (user_id, created_at, id);

@@ -25,6 +25,7 @@ type LedgerEntry struct {
 	Type   EntryType
 	// Points is negative for a debit.
 	Points         int
+	BalanceAfter   int
 	CodeID         *uuid.UUID
 	PartID         *uuid.UUID
 	ClaimID        *uuid.UUID

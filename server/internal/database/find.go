@@ -1,0 +1,36 @@
+package database
+
+import (
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"pinion/internal/apperror"
+)
+
+// FindOptional runs a query that yields at most one row, and returns that row or nil.
+func FindOptional[T any](query *gorm.DB) (*T, error) {
+	var row T
+	result := query.Find(&row)
+	if result.Error != nil {
+		return nil, fmt.Errorf("query %T: %w", row, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return nil, nil
+	}
+	return &row, nil
+}
+
+// FindRequired is FindOptional with a not_found refusal, for the resource with that id, in place of nil.
+func FindRequired[T any](query *gorm.DB, resource string, id uuid.UUID) (T, error) {
+	var zero T
+	row, err := FindOptional[T](query)
+	if err != nil {
+		return zero, err
+	}
+	if row == nil {
+		return zero, apperror.NewNotFound(resource, id)
+	}
+	return *row, nil
+}
