@@ -1,0 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import failOnConsole from 'jest-fail-on-console';
+import { setUpTests as setUpReanimatedTests } from 'react-native-reanimated';
+
+failOnConsole();
+setUpReanimatedTests();
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(() => AsyncStorage.clear());
