@@ -2,14 +2,13 @@ package notification
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"pinion/internal/apperror"
+	"pinion/internal/database"
 	"pinion/internal/model"
 	"pinion/internal/pagination"
 )
@@ -57,13 +56,10 @@ func (s *Service) CountUnread(ctx context.Context, userID uuid.UUID) (int, error
 // MarkRead marks the notification throughID and all older ones. One that arrived after the reader's list stays unread.
 func (s *Service) MarkRead(ctx context.Context, userID, throughID uuid.UUID) error {
 	db := s.db.WithContext(ctx)
-	var newest model.Notification
-	err := db.Take(&newest, "id = ? AND user_id = ?", throughID, userID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return apperror.NewNotFound("notification", throughID)
-	}
+	query := db.Where("id = ? AND user_id = ?", throughID, userID)
+	newest, err := database.FindRequired[model.Notification](query, "notification", throughID)
 	if err != nil {
-		return fmt.Errorf("find notification %s: %w", throughID, err)
+		return err
 	}
 
 	err = buildUnreadQuery(db, userID).Where("(created_at, id) <= (?, ?)", newest.CreatedAt, newest.ID).
