@@ -32,8 +32,10 @@ type FraudAlert struct {
 	ID     uuid.UUID
 	UserID uuid.UUID
 	CodeID *uuid.UUID
-	Type   AlertType
-	Status AlertStatus
+	// FirstClaimantID is set on a repeat_claim: the mechanic who received the code's points.
+	FirstClaimantID *uuid.UUID
+	Type            AlertType
+	Status          AlertStatus
 	// Payload is the latest unrecognised content of an unknown_code alert, truncated.
 	Payload         *string
 	OccurrenceCount int
