@@ -2,7 +2,6 @@ package testdb
 
 import (
 	"sync"
-	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
@@ -45,7 +44,7 @@ func CountSuccesses(errs []error) int {
 // RunBehindLock forces a race. It runs acquireLock in a transaction, starts callCount calls of run, commits once
 // all of them are blocked on a lock, and returns their errors by index. callCount is at most 4.
 func RunBehindLock(
-	t testing.TB, db *gorm.DB, acquireLock func(tx *gorm.DB) error, callCount int, run func(index int) error,
+	t TestingT, db *gorm.DB, acquireLock func(tx *gorm.DB) error, callCount int, run func(index int) error,
 ) []error {
 	t.Helper()
 	results := make(chan []error, 1)
@@ -60,7 +59,7 @@ func RunBehindLock(
 	return <-results
 }
 
-func waitForBlockedSessions(t testing.TB, db *gorm.DB, expectedCount int) {
+func waitForBlockedSessions(t TestingT, db *gorm.DB, expectedCount int) {
 	t.Helper()
 	const query = "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
 	require.EventuallyWithT(t, func(collect *assert.CollectT) {

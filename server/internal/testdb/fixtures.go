@@ -3,7 +3,6 @@ package testdb
 import (
 	"fmt"
 	"sync/atomic"
-	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -17,7 +16,7 @@ import (
 var fixtureSequence atomic.Int64
 
 // CreateMechanic inserts an active mechanic without a usable PIN, after applying overrides.
-func CreateMechanic(t testing.TB, db *gorm.DB, overrides ...func(*model.User)) model.User {
+func CreateMechanic(t TestingT, db *gorm.DB, overrides ...func(*model.User)) model.User {
 	t.Helper()
 	sequenceNumber := fixtureSequence.Add(1)
 	return insertFixture(t, db, model.User{
@@ -35,7 +34,7 @@ func CreateMechanic(t testing.TB, db *gorm.DB, overrides ...func(*model.User)) m
 }
 
 // CreateAdmin inserts the admin, without a usable PIN.
-func CreateAdmin(t testing.TB, db *gorm.DB) model.User {
+func CreateAdmin(t TestingT, db *gorm.DB) model.User {
 	t.Helper()
 	return CreateMechanic(t, db, func(user *model.User) {
 		user.Role = model.RoleAdmin
@@ -59,7 +58,7 @@ func WithReferrer(referrer model.User) func(*model.User) {
 }
 
 // CreatePart inserts a part without a barcode, after applying overrides.
-func CreatePart(t testing.TB, db *gorm.DB, overrides ...func(*model.Part)) model.Part {
+func CreatePart(t TestingT, db *gorm.DB, overrides ...func(*model.Part)) model.Part {
 	t.Helper()
 	sequenceNumber := fixtureSequence.Add(1)
 	return insertFixture(t, db, model.Part{
@@ -71,7 +70,7 @@ func CreatePart(t testing.TB, db *gorm.DB, overrides ...func(*model.Part)) model
 }
 
 // CreateBatch inserts an active batch of part, and returns it with its unclaimed codes in label order.
-func CreateBatch(t testing.TB, db *gorm.DB, part model.Part, pointsEach, quantity int) (model.Batch, []model.Code) {
+func CreateBatch(t TestingT, db *gorm.DB, part model.Part, pointsEach, quantity int) (model.Batch, []model.Code) {
 	t.Helper()
 	batch := insertFixture(t, db, model.Batch{
 		ID:         model.NewID(),
@@ -97,13 +96,13 @@ func CreateBatch(t testing.TB, db *gorm.DB, part model.Part, pointsEach, quantit
 }
 
 // CreateCode inserts one unclaimed code worth points, in a new batch of a new part.
-func CreateCode(t testing.TB, db *gorm.DB, points int) model.Code {
+func CreateCode(t TestingT, db *gorm.DB, points int) model.Code {
 	t.Helper()
 	_, codes := CreateBatch(t, db, CreatePart(t, db), points, 1)
 	return codes[0]
 }
 
-func insertFixture[T any](t testing.TB, db *gorm.DB, fixture T, overrides []func(*T)) T {
+func insertFixture[T any](t TestingT, db *gorm.DB, fixture T, overrides []func(*T)) T {
 	t.Helper()
 	for _, override := range overrides {
 		override(&fixture)

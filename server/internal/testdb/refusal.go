@@ -1,8 +1,6 @@
 package testdb
 
 import (
-	"testing"
-
 	"github.com/stretchr/testify/require"
 
 	"pinion/internal/api"
@@ -10,7 +8,7 @@ import (
 )
 
 // RequireRefusal fails the test unless err is an *apperror.Error with expectedCode, and returns its body.
-func RequireRefusal(t testing.TB, err error, expectedCode api.ErrorCode) api.ErrorResponse {
+func RequireRefusal(t TestingT, err error, expectedCode api.ErrorCode) api.ErrorResponse {
 	t.Helper()
 	var refusal *apperror.Error
 	require.ErrorAs(t, err, &refusal)
@@ -19,7 +17,7 @@ func RequireRefusal(t testing.TB, err error, expectedCode api.ErrorCode) api.Err
 }
 
 // RequireFieldError fails the test unless err is a validation_failed refusal with expectedCode on field alone.
-func RequireFieldError(t testing.TB, err error, field string, expectedCode api.FieldErrorCode) {
+func RequireFieldError(t TestingT, err error, field string, expectedCode api.FieldErrorCode) {
 	t.Helper()
 	body := RequireRefusal(t, err, api.ErrorCodeValidationFailed)
 	require.Equal(t, &map[string]api.FieldErrorCode{field: expectedCode}, body.FieldErrors)

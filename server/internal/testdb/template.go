@@ -4,7 +4,6 @@ import (
 	"crypto/sha256"
 	"fmt"
 	"io/fs"
-	"testing"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
@@ -14,7 +13,7 @@ import (
 )
 
 // prepareTemplate returns the name of a database with the current migrations applied. It is kept between test runs.
-func prepareTemplate(t testing.TB, server *pgx.Conn) string {
+func prepareTemplate(t TestingT, server *pgx.Conn) string {
 	t.Helper()
 	templateName := buildTemplateName(t, server.Config().User)
 	if hasDatabase(t, server, templateName) {
@@ -31,7 +30,7 @@ func prepareTemplate(t testing.TB, server *pgx.Conn) string {
 }
 
 // createTemplate migrates under a temporary name, so that an interrupted run leaves no incomplete template.
-func createTemplate(t testing.TB, server *pgx.Conn, templateName string) {
+func createTemplate(t TestingT, server *pgx.Conn, templateName string) {
 	t.Helper()
 	temporaryName := generateDatabaseName()
 	temporaryURL := buildDatabaseURL(t, temporaryName)
@@ -46,7 +45,7 @@ func createTemplate(t testing.TB, server *pgx.Conn, templateName string) {
 }
 
 // buildTemplateName hashes the migrations, and roleName because only its owner may copy a database.
-func buildTemplateName(t testing.TB, roleName string) string {
+func buildTemplateName(t TestingT, roleName string) string {
 	t.Helper()
 	fileNames, err := fs.Glob(migrations.Files, "*.sql")
 	require.NoError(t, err)
@@ -60,7 +59,7 @@ func buildTemplateName(t testing.TB, roleName string) string {
 	return fmt.Sprintf("pinion_template_%.8x", hash.Sum(nil))
 }
 
-func hasDatabase(t testing.TB, server *pgx.Conn, name string) bool {
+func hasDatabase(t TestingT, server *pgx.Conn, name string) bool {
 	t.Helper()
 	exists, err := database.Exists(t.Context(), server, name)
 	require.NoError(t, err)

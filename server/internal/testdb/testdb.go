@@ -9,7 +9,6 @@ import (
 	"log/slog"
 	"os"
 	"strings"
-	"testing"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
@@ -25,14 +24,22 @@ const (
 	maxConnectionCount = 6
 )
 
+// TestingT is the part of *testing.T that *rapid.T also has.
+type TestingT interface {
+	require.TestingT
+	Helper()
+	Context() context.Context
+	Cleanup(cleanup func())
+}
+
 // New returns a pool on a new migrated database, which is dropped when the test ends.
-func New(t testing.TB) *gorm.DB {
+func New(t TestingT) *gorm.DB {
 	t.Helper()
 	return Open(t, CreateDatabase(t))
 }
 
 // CreateDatabase returns the URL of a new migrated database, which is dropped when the test ends.
-func CreateDatabase(t testing.TB) string {
+func CreateDatabase(t TestingT) string {
 	t.Helper()
 	server, err := database.ConnectToServer(t.Context(), getServerURL())
 	require.NoError(t, err, "the tests need the PostgreSQL server that DATABASE_URL names")
@@ -49,7 +56,7 @@ func CreateDatabase(t testing.TB) string {
 }
 
 // Open returns a pool on databaseURL, which is closed when the test ends.
-func Open(t testing.TB, databaseURL string) *gorm.DB {
+func Open(t TestingT, databaseURL string) *gorm.DB {
 	t.Helper()
 	db, err := database.Open(t.Context(), databaseURL, maxConnectionCount, slog.New(slog.DiscardHandler))
 	require.NoError(t, err)
@@ -65,7 +72,7 @@ func generateDatabaseName() string {
 	return "pinion_test_" + strings.ToLower(rand.Text())
 }
 
-func buildDatabaseURL(t testing.TB, name string) string {
+func buildDatabaseURL(t TestingT, name string) string {
 	t.Helper()
 	databaseURL, err := database.ReplaceName(getServerURL(), name)
 	require.NoError(t, err)
