@@ -4,7 +4,7 @@ CREATE TABLE parts (
     name         text NOT NULL,
     sku          text NOT NULL,
     barcode      text,
-    -- The form in which barcodes are compared: a GTIN padded to 14 digits, any other barcode unchanged.
+    -- The form in which barcodes are compared: a GTIN padded to 14 digits, any other barcode in upper case.
     barcode_key  text CONSTRAINT parts_barcode_key UNIQUE DEFERRABLE,
     created_at   timestamptz NOT NULL,
     search_text  text NOT NULL GENERATED ALWAYS AS (name || ' ' || sku || ' ' || coalesce(barcode, '')) STORED,

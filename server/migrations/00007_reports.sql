@@ -6,9 +6,10 @@ CREATE TABLE report_day_totals (
     issued_points  bigint NOT NULL
 );
 
+-- part_id has no foreign key: its checks would lock thousands of parts, and could deadlock with an import.
 CREATE TABLE report_part_month_totals (
     month       date NOT NULL,
-    part_id     uuid NOT NULL REFERENCES parts,
+    part_id     uuid NOT NULL,
     scan_count  bigint NOT NULL,
     points      bigint NOT NULL,
 

@@ -4,12 +4,11 @@ import (
 	"regexp"
 	"slices"
 	"strings"
-	"unicode"
 	"unicode/utf8"
 
-	"golang.org/x/text/unicode/norm"
-
+	"pinion/internal/api"
 	"pinion/internal/gtin"
+	"pinion/internal/textinput"
 )
 
 // Maximum lengths in characters. They equal those of the part form in openapi.yaml.
@@ -30,22 +29,9 @@ var (
 // missingBarcodeValues are what people and lookup formulas write for a part without a barcode.
 var missingBarcodeValues = []string{"-", "--", "–", "—", "0", "na", "n/a", "n.a.", "nil", "none", "null"}
 
-// NormalizeText composes accents, removes invisible characters and collapses white space to single spaces.
-// It keeps the zero-width joiners that Devanagari uses.
-func NormalizeText(text string) string {
-	visibleText := strings.Map(func(character rune) rune {
-		if unicode.In(character, unicode.Cc, unicode.Cf) &&
-			!unicode.In(character, unicode.White_Space, unicode.Join_Control) {
-			return -1
-		}
-		return character
-	}, text)
-	return norm.NFC.String(strings.Join(strings.Fields(visibleText), " "))
-}
-
-// normalizeIdentifier also removes the notations ="00731" and '00731, which protect leading zeros from Excel.
+// normalizeIdentifier removes the notations ="00731" and '00731, which protect leading zeros from Excel.
 func normalizeIdentifier(cell string) string {
-	text := NormalizeText(cell)
+	text := textinput.Normalize(cell)
 	if quotedText, ok := strings.CutPrefix(text, `="`); ok {
 		return strings.TrimSpace(strings.TrimSuffix(quotedText, `"`))
 	}
@@ -65,38 +51,38 @@ func normalizeBarcode(cell string) string {
 
 // The check functions return the cause for which a normalised value is refused, or "" for a valid value.
 
-func checkName(name string) Cause {
+func checkName(name string) api.RowErrorCode {
 	return checkText(name, MaxNameLength)
 }
 
-func checkSKU(sku string) Cause {
+func checkSKU(sku string) api.RowErrorCode {
 	if scientificNotationPattern.MatchString(sku) {
-		return CauseScientificNotation
+		return api.RowErrorCodeScientificNotation
 	}
 	return checkText(sku, MaxSKULength)
 }
 
-func checkBarcode(barcode string) Cause {
+func checkBarcode(barcode string) api.RowErrorCode {
 	if barcode == "" {
 		return ""
 	}
 	if scientificNotationPattern.MatchString(barcode) || roundedBarcodePattern.MatchString(barcode) {
-		return CauseScientificNotation
+		return api.RowErrorCodeScientificNotation
 	}
 	return checkText(barcode, MaxBarcodeLength)
 }
 
-func checkText(text string, maxLength int) Cause {
+func checkText(text string, maxLength int) api.RowErrorCode {
 	switch {
 	case text == "":
-		return CauseRequired
+		return api.RowErrorCodeRequired
 	case formulaErrorPattern.MatchString(text):
-		return CauseFormulaError
+		return api.RowErrorCodeFormulaError
 	// Excel's plain CSV format writes "?" for each Hindi letter, and bytes that are not UTF-8 for accents.
 	case strings.Contains(text, "??") || strings.ContainsRune(text, utf8.RuneError):
-		return CauseGarbledText
+		return api.RowErrorCodeGarbledText
 	case utf8.RuneCountInString(text) > maxLength:
-		return CauseTooLong
+		return api.RowErrorCodeTooLong
 	default:
 		return ""
 	}

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"golang.org/x/text/encoding/unicode"
 
+	"pinion/internal/api"
 	"pinion/internal/partfile"
 )
 
@@ -96,24 +97,24 @@ func TestParse_ReportsCauseOfInvalidRow(t *testing.T) {
 
 	for name, testCase := range map[string]struct {
 		line  string
-		field partfile.Field
-		cause partfile.Cause
+		field api.RowErrorField
+		cause api.RowErrorCode
 		value string
 	}{
-		"missing name":        {",P-2,", partfile.FieldName, partfile.CauseRequired, ""},
-		"missing SKU":         {"Total", partfile.FieldSKU, partfile.CauseRequired, ""},
-		"long name":           {longName + ",P-2,", partfile.FieldName, partfile.CauseTooLong, longName},
-		"exponent in barcode": {"Cap,P-2,8.90123E+12", partfile.FieldBarcode, partfile.CauseScientificNotation, "8.90123E+12"},
-		"decimal comma":       {`Cap,P-2,"8,9E+12"`, partfile.FieldBarcode, partfile.CauseScientificNotation, "8,9E+12"},
-		"rounded barcode":     {"Cap,P-2,8901230000000", partfile.FieldBarcode, partfile.CauseScientificNotation, "8901230000000"},
-		"exponent in SKU":     {"Cap,1.00E+105,", partfile.FieldSKU, partfile.CauseScientificNotation, "1.00E+105"},
-		"formula error":       {"Cap,P-2,#N/A", partfile.FieldBarcode, partfile.CauseFormulaError, "#N/A"},
-		"Hindi lost on save":  {"??? ??????,P-2,", partfile.FieldName, partfile.CauseGarbledText, "??? ??????"},
-		"invalid UTF-8":       {"Citro\xebn,P-2,", partfile.FieldName, partfile.CauseGarbledText, "Citro\ufffdn"},
-		"SKU in another case": {"Cap,p-1,", partfile.FieldSKU, partfile.CauseDuplicate, "p-1"},
-		"same GTIN":           {"Cap,P-2,0036000291452", partfile.FieldBarcode, partfile.CauseDuplicate, "0036000291452"},
-		"unquoted delimiter":  {"Cap, red,P-2,8901234567890", "", partfile.CauseExtraCells, ""},
-		"unclosed quote":      {"\"Cap,P-2,\nHose,P-3,", "", partfile.CauseUnbalancedQuote, ""},
+		"missing name":        {",P-2,", api.RowErrorFieldName, api.RowErrorCodeRequired, ""},
+		"missing SKU":         {"Total", api.RowErrorFieldSKU, api.RowErrorCodeRequired, ""},
+		"long name":           {longName + ",P-2,", api.RowErrorFieldName, api.RowErrorCodeTooLong, longName},
+		"exponent in barcode": {"Cap,P-2,8.90123E+12", api.RowErrorFieldBarcode, api.RowErrorCodeScientificNotation, "8.90123E+12"},
+		"decimal comma":       {`Cap,P-2,"8,9E+12"`, api.RowErrorFieldBarcode, api.RowErrorCodeScientificNotation, "8,9E+12"},
+		"rounded barcode":     {"Cap,P-2,8901230000000", api.RowErrorFieldBarcode, api.RowErrorCodeScientificNotation, "8901230000000"},
+		"exponent in SKU":     {"Cap,1.00E+105,", api.RowErrorFieldSKU, api.RowErrorCodeScientificNotation, "1.00E+105"},
+		"formula error":       {"Cap,P-2,#N/A", api.RowErrorFieldBarcode, api.RowErrorCodeFormulaError, "#N/A"},
+		"Hindi lost on save":  {"??? ??????,P-2,", api.RowErrorFieldName, api.RowErrorCodeGarbledText, "??? ??????"},
+		"invalid UTF-8":       {"Citro\xebn,P-2,", api.RowErrorFieldName, api.RowErrorCodeGarbledText, "Citro\ufffdn"},
+		"SKU in another case": {"Cap,p-1,", api.RowErrorFieldSKU, api.RowErrorCodeDuplicate, "p-1"},
+		"same GTIN":           {"Cap,P-2,0036000291452", api.RowErrorFieldBarcode, api.RowErrorCodeDuplicate, "0036000291452"},
+		"unquoted delimiter":  {"Cap, red,P-2,8901234567890", "", api.RowErrorCodeExtraCells, ""},
+		"unclosed quote":      {"\"Cap,P-2,\nHose,P-3,", "", api.RowErrorCodeUnbalancedQuote, ""},
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := parseRowErrors(t, []byte("name,sku,barcode\nPlug,P-1,036000291452\n"+testCase.line))

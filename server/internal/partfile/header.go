@@ -4,6 +4,8 @@ import (
 	"slices"
 	"strings"
 	"unicode"
+
+	"pinion/internal/textinput"
 )
 
 // Accepted column titles in normalised form. Where a header has several titles of one list, the earliest in the list wins.
@@ -66,7 +68,7 @@ func findColumn(titles, acceptedTitles []string) int {
 func (h header) readRow(source record) Row {
 	return Row{
 		Number:  source.rowNumber,
-		Name:    NormalizeText(source.getCell(h.nameIndex)),
+		Name:    textinput.Normalize(source.getCell(h.nameIndex)),
 		SKU:     normalizeIdentifier(source.getCell(h.skuIndex)),
 		Barcode: normalizeBarcode(source.getCell(h.barcodeIndex)),
 	}

@@ -3,43 +3,16 @@ package partfile
 import (
 	"strings"
 
+	"pinion/internal/api"
 	"pinion/internal/gtin"
-)
-
-// Field names the column of a RowError.
-type Field string
-
-// The columns that are read.
-const (
-	FieldName    Field = "name"
-	FieldSKU     Field = "sku"
-	FieldBarcode Field = "barcode"
-)
-
-// Cause says why a row is refused.
-type Cause string
-
-// Causes that concern one cell.
-const (
-	CauseRequired           Cause = "required"
-	CauseTooLong            Cause = "too_long"
-	CauseScientificNotation Cause = "scientific_notation"
-	CauseGarbledText        Cause = "garbled_text"
-	CauseFormulaError       Cause = "formula_error"
-	CauseDuplicate          Cause = "duplicate"
-)
-
-// Causes that concern a whole CSV row.
-const (
-	CauseExtraCells      Cause = "extra_cells"
-	CauseUnbalancedQuote Cause = "unbalanced_quote"
+	"pinion/internal/textinput"
 )
 
 // RowError is one reason for which a row is refused. Field and Value are empty for a cause of the whole row.
 type RowError struct {
 	RowNumber int
-	Field     Field
-	Cause     Cause
+	Field     api.RowErrorField
+	Cause     api.RowErrorCode
 	Value     string
 }
 
@@ -73,29 +46,29 @@ func (b *tableBuilder) addRecord(source record) {
 
 func (b *tableBuilder) checkRow(source record, row Row) []RowError {
 	if source.hasUnbalancedQuote {
-		return []RowError{{RowNumber: row.Number, Cause: CauseUnbalancedQuote}}
+		return []RowError{{RowNumber: row.Number, Cause: api.RowErrorCodeUnbalancedQuote}}
 	}
 	// An unquoted delimiter inside a value shifts every later value into the wrong column.
-	if source.cellCount > b.header.cellCount && NormalizeText(strings.Join(source.cells[b.header.cellCount:], "")) != "" {
-		return []RowError{{RowNumber: row.Number, Cause: CauseExtraCells}}
+	if source.cellCount > b.header.cellCount && textinput.Normalize(strings.Join(source.cells[b.header.cellCount:], "")) != "" {
+		return []RowError{{RowNumber: row.Number, Cause: api.RowErrorCodeExtraCells}}
 	}
 
 	var rowErrors []RowError
-	addError := func(field Field, value string, cause Cause) {
+	addError := func(field api.RowErrorField, value string, cause api.RowErrorCode) {
 		rowErrors = append(rowErrors, RowError{RowNumber: row.Number, Field: field, Cause: cause, Value: value})
 	}
 	if cause := checkName(row.Name); cause != "" {
-		addError(FieldName, row.Name, cause)
+		addError(api.RowErrorFieldName, row.Name, cause)
 	}
 	if cause := checkSKU(row.SKU); cause != "" {
-		addError(FieldSKU, row.SKU, cause)
+		addError(api.RowErrorFieldSKU, row.SKU, cause)
 	} else if !insertKey(b.skuKeys, strings.ToLower(row.SKU)) {
-		addError(FieldSKU, row.SKU, CauseDuplicate)
+		addError(api.RowErrorFieldSKU, row.SKU, api.RowErrorCodeDuplicate)
 	}
 	if cause := checkBarcode(row.Barcode); cause != "" {
-		addError(FieldBarcode, row.Barcode, cause)
+		addError(api.RowErrorFieldBarcode, row.Barcode, cause)
 	} else if row.Barcode != "" && !insertKey(b.barcodeKeys, gtin.BuildKey(row.Barcode)) {
-		addError(FieldBarcode, row.Barcode, CauseDuplicate)
+		addError(api.RowErrorFieldBarcode, row.Barcode, api.RowErrorCodeDuplicate)
 	}
 	return rowErrors
 }

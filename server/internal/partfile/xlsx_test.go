@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"github.com/xuri/excelize/v2"
 
+	"pinion/internal/api"
 	"pinion/internal/partfile"
 )
 
@@ -90,7 +91,7 @@ func TestParse_RejectsNumericCellWithLostDigits(t *testing.T) {
 			rowErrors := parseRowErrors(t, buildNumericBarcodeWorkbook(t, barcode, "General"))
 
 			require.Len(t, rowErrors, 1)
-			assert.Equal(t, partfile.CauseScientificNotation, rowErrors[0].Cause)
+			assert.Equal(t, api.RowErrorCodeScientificNotation, rowErrors[0].Cause)
 		})
 	}
 }
