@@ -47,6 +47,7 @@ CREATE TABLE users (
 CREATE UNIQUE INDEX users_single_admin_key ON users (role) WHERE role = 'admin';
 CREATE INDEX users_status_created_at_idx ON users (status, created_at, id);
 CREATE INDEX users_status_name_idx ON users (status, lower(name), id);
+CREATE INDEX users_name_idx ON users (lower(name), id);
 CREATE INDEX users_referred_by_idx ON users (referred_by, created_at, id) WHERE referred_by IS NOT NULL;
 CREATE INDEX users_push_token_idx ON users USING hash (push_token) WHERE push_token IS NOT NULL;
 CREATE INDEX users_deleted_mobile_hash_idx ON users (deleted_mobile_hash) WHERE deleted_mobile_hash IS NOT NULL;
