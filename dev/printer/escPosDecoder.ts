@@ -1,4 +1,4 @@
-import { DOTS_PER_BYTE, isDotSet, setDot } from '../../src/printing/bitmap';
+import { DOTS_PER_BYTE, isDotSet, setDots } from '../../src/printing/bitmap';
 
 const DLE = 0x10;
 const ESC = 0x1b;
@@ -34,9 +34,9 @@ function* readRaster(target: DecoderTarget, isCentered: boolean): ByteParser {
             sourceRow[byteIndex] = yield;
         }
         const printedRow = new Uint8Array(printWidth / DOTS_PER_BYTE);
-        for (let x = 0; x < imageWidth; x++) {
-            if (isDotSet(sourceRow, (x / scale) | 0)) {
-                setDot(printedRow, left + x);
+        for (let x = 0; x < rowByteCount * DOTS_PER_BYTE; x++) {
+            if (isDotSet(sourceRow, x)) {
+                setDots(printedRow, left + x * scale, scale);
             }
         }
         for (let repetition = 0; repetition < scale; repetition++) {

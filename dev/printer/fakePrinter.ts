@@ -15,6 +15,7 @@ export const FAKE_PRINTER: DiscoveredDevice = { id: 'fake-printer', name: 'MPT-I
 export const FAKE_WATCH: DiscoveredDevice = { id: 'fake-watch', name: 'Fit Band 4', rssi: -48, isLikelyPrinter: false };
 
 const CHUNK_BYTE_COUNT = 500;
+const CUT_LINE_ROW_COUNT = 2;
 const STATUS_PAPER_PRESENT = 0x00;
 const REAL_TIME_STATUS_PAPER_PRESENT = 0x12;
 const REAL_TIME_STATUS_PAPER_OUT = 0x72;
@@ -95,8 +96,8 @@ export function createFakePrinter(initialSettings: Partial<FakePrinterSettings> 
             return;
         }
         uncutRows.push(row);
-        // Only the cut line, which is a label's last row, reaches the left edge.
-        if (isDotSet(row, 0)) {
+        // Only the cut line, which ends a label, reaches the left edge.
+        if (uncutRows.slice(-CUT_LINE_ROW_COUNT).every((uncutRow) => isDotSet(uncutRow, 0))) {
             updateState({
                 labels: [...state.labels, { width: PRINT_WIDTH_DOTS[state.paperWidthMm], rows: uncutRows }]
             });

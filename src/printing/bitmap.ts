@@ -7,13 +7,6 @@ export interface Bitmap {
     rows: Uint8Array[];
 }
 
-export interface Rectangle {
-    left: number;
-    top: number;
-    width: number;
-    height: number;
-}
-
 export function createBitmap(width: number, height: number): Bitmap {
     return { width, rows: Array.from({ length: height }, () => new Uint8Array(width / DOTS_PER_BYTE)) };
 }
@@ -26,9 +19,11 @@ export function isDotSet(row: Uint8Array, x: number): boolean {
     return ((row[x >> 3] ?? 0) & (0x80 >> (x & 7))) !== 0;
 }
 
-/** Does nothing when `x` is outside `row`. */
-export function setDot(row: Uint8Array, x: number): void {
-    row[x >> 3] = (row[x >> 3] ?? 0) | (0x80 >> (x & 7));
+/** Sets `dotCount` dots from `left`, ignoring any that lie outside `row`. */
+export function setDots(row: Uint8Array, left: number, dotCount: number): void {
+    for (let x = left; x < left + dotCount; x++) {
+        row[x >> 3] = (row[x >> 3] ?? 0) | (0x80 >> (x & 7));
+    }
 }
 
 export function isRowBlank(row: Uint8Array): boolean {
@@ -37,15 +32,6 @@ export function isRowBlank(row: Uint8Array): boolean {
 
 export function areRowsEqual(first: Uint8Array, second: Uint8Array | undefined): boolean {
     return first.every((byte, index) => byte === second?.[index]);
-}
-
-/** Fills the part of the rectangle that lies inside `bitmap`. */
-export function fillRectangle(bitmap: Bitmap, { left, top, width, height }: Rectangle): void {
-    for (const row of bitmap.rows.slice(Math.max(0, top), Math.max(0, top + height))) {
-        for (let x = left; x < left + width; x++) {
-            setDot(row, x);
-        }
-    }
 }
 
 /** Returns SVG path data that covers exactly the black dots. Equal adjacent rows share their rectangles. */
