@@ -55,6 +55,8 @@ func runCommand(ctx context.Context, arguments []string, stdio streams) error {
 		ctx, stop := signal.NotifyContext(ctx, os.Interrupt, syscall.SIGTERM)
 		defer stop()
 		return serveAPI(ctx, stdio)
+	case "verify-ledger":
+		return verifyLedger(ctx, stdio)
 	case "reset-admin-pin":
 		return resetAdminPIN(ctx, stdio)
 	case "help", "-h", "--help":

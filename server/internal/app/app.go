@@ -19,6 +19,8 @@ import (
 	"pinion/internal/router"
 	"pinion/internal/service/account"
 	"pinion/internal/service/catalog"
+	"pinion/internal/service/fraud"
+	"pinion/internal/service/ledger"
 	"pinion/internal/service/notification"
 	"pinion/internal/service/report"
 	"pinion/internal/service/settings"
@@ -101,6 +103,8 @@ func buildController(options Options) (*controller.Controller, error) {
 	return &controller.Controller{
 		Accounts:      accounts,
 		Catalog:       catalog.NewService(db, now),
+		Fraud:         fraud.NewService(db, now, notifications),
+		Ledger:        ledger.NewService(db, now, notifications),
 		Notifications: notifications,
 		Reports:       report.NewService(db, now, options.JWTSecret),
 		Settings:      settings.NewService(db, notifications),

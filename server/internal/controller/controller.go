@@ -8,6 +8,8 @@ import (
 	"pinion/internal/api"
 	"pinion/internal/service/account"
 	"pinion/internal/service/catalog"
+	"pinion/internal/service/fraud"
+	"pinion/internal/service/ledger"
 	"pinion/internal/service/notification"
 	"pinion/internal/service/report"
 	"pinion/internal/service/settings"
@@ -19,6 +21,8 @@ type Controller struct {
 
 	Accounts      *account.Service
 	Catalog       *catalog.Service
+	Fraud         *fraud.Service
+	Ledger        *ledger.Service
 	Notifications *notification.Service
 	Reports       *report.Service
 	Settings      *settings.Service

@@ -135,7 +135,7 @@ func convertMechanic(mechanic account.Mechanic) api.Mechanic {
 		Language:      api.Language(mechanic.Language),
 		UPIID:         mechanic.UPIID,
 		RejectReason:  mechanic.RejectReason,
-		SuspendReason: mechanic.SuspensionReason,
+		SuspendReason: mechanic.SuspendReason,
 		CreatedAt:     mechanic.CreatedAt,
 
 		Balance:            mechanic.Balance,

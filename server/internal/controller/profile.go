@@ -82,7 +82,7 @@ func convertUser(user model.User) api.User {
 		Language:      api.Language(user.Language),
 		UPIID:         user.UPIID,
 		RejectReason:  user.RejectReason,
-		SuspendReason: user.SuspensionReason,
+		SuspendReason: user.SuspendReason,
 		CreatedAt:     user.CreatedAt,
 	}
 }

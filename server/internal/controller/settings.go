@@ -22,7 +22,7 @@ func (c *Controller) GetDistributor(
 		TimeZone:      details.TimeZone,
 		ReferralBonus: details.ReferralBonus,
 		MinRedeem:     details.MinRedeem,
-		PaisePerPoint: details.PointValuePaise,
+		PaisePerPoint: details.PaisePerPoint,
 	}, nil
 }
 
@@ -63,6 +63,6 @@ func convertSettings(details settings.Details) api.Settings {
 		IsTimeZoneLocked: details.IsTimeZoneLocked,
 		ReferralBonus:    details.ReferralBonus,
 		MinRedeem:        details.MinRedeem,
-		PaisePerPoint:    details.PointValuePaise,
+		PaisePerPoint:    details.PaisePerPoint,
 	}
 }

@@ -70,6 +70,6 @@ func (s *Service) erasePersonalData(tx *gorm.DB, userID uuid.UUID) error {
 		"upi_id":              nil,
 		"push_token":          nil,
 		"referral_code":       nil,
-		"suspension_reason":   nil,
+		"suspend_reason":      nil,
 	})
 }

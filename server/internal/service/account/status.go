@@ -58,7 +58,7 @@ func Suspend(tx *gorm.DB, outbox *notification.Outbox, mechanicID uuid.UUID, rea
 	}
 	outbox.NotifyAccountSuspended(mechanicID)
 	return updateUser(tx, mechanicID, map[string]any{
-		"status": model.UserSuspended, "suspension_reason": textinput.NormalizeOptional(reason), "suspended_at": now,
+		"status": model.UserSuspended, "suspend_reason": textinput.NormalizeOptional(reason), "suspended_at": now,
 	})
 }
 
@@ -70,7 +70,7 @@ func (s *Service) ReactivateMechanic(ctx context.Context, mechanicID uuid.UUID) 
 		}
 		outbox.NotifyAccountReactivated(mechanicID)
 		return updateUser(tx, mechanicID, map[string]any{
-			"status": model.UserActive, "suspension_reason": nil, "suspended_at": nil,
+			"status": model.UserActive, "suspend_reason": nil, "suspended_at": nil,
 		})
 	})
 }

@@ -104,7 +104,7 @@ func buildColumns(tx *gorm.DB, changes Changes) (map[string]any, error) {
 		columns["min_redeem"] = *changes.MinRedeem
 	}
 	if changes.PaisePerPoint != nil {
-		columns["point_value_paise"] = gorm.Expr("NULLIF(?, 0)", *changes.PaisePerPoint)
+		columns["paise_per_point"] = gorm.Expr("NULLIF(?, 0)", *changes.PaisePerPoint)
 	}
 	return columns, nil
 }
