@@ -9,7 +9,6 @@ const transformedPackagePrefixes = [
     '@expo',
     '@react-navigation',
     'standard-navigation',
-    '@formatjs',
     'gifted-charts-core',
     'uuid',
     'fontkit',

@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { WebSocket } from 'ws';
+
+import { createFakePhone } from '../../dev/fakes/fakePhone';
+import { pollRecordedPushes } from '../../dev/fakes/pollRecordedPushes';
+import { mountApp } from '../../src/__tests__/support/mountApp';
+import type { Account } from './api';
+import { addTeardownStep, getBaseUrl } from './testServer';
+
+/**
+ * Renders the whole app on a new phone, against the test's server: signed in as `account`, or signed out without one.
+ * One app runs at a time, so this closes the previous one.
+ */
+export async function launchApp(account?: Account) {
+    cleanup();
+    await AsyncStorage.clear();
+
+    const pushToken = randomUUID();
+    const phone = createFakePhone({
+        apiBaseUrl: getBaseUrl(),
+        fetch: (request) => fetch(request),
+        createWebSocket(url) {
+            // Unlike the phone's WebSocket, `ws` throws an error event that has no listener.
+            const socket = new WebSocket(url).on('error', () => undefined);
+            socket.on(
+                'close',
+                phone.network.subscribe((isOnline) => isOnline || socket.terminate())
+            );
+            return socket;
+        },
+        pushToken
+    });
+    addTeardownStep(pollRecordedPushes(getBaseUrl(), pushToken, phone.push.emitMessage));
+    addTeardownStep(cleanup);
+
+    return mountApp(phone, account?.session);
+}

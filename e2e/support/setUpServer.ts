@@ -1,0 +1,4 @@
+import { startTestServer, stopTestServer } from './testServer';
+
+beforeEach(startTestServer);
+afterEach(stopTestServer);
