@@ -1,0 +1,21 @@
+import { Children, type PropsWithChildren } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '../constants/theme';
+
+const MIN_BUTTON_WIDTH = 120;
+
+/** Gives its buttons equal widths, and stacks them when the system font scale leaves too little room. */
+export function ButtonRow({ children }: PropsWithChildren) {
+    const { fontScale } = useWindowDimensions();
+    const cellStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
+    return (
+        <View style={styles.row}>
+            {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm }
+});

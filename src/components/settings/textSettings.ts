@@ -1,0 +1,62 @@
+import type { KeyboardTypeOptions } from 'react-native';
+import { z } from 'zod';
+
+import { i18n } from '../../i18n/i18n';
+import type { Settings } from '../../services/schema.gen';
+import { formatRupees, PAISE_PER_RUPEE } from '../../utils/formatters';
+import {
+    createRequiredTextSchema,
+    createWholeNumberSchema,
+    maxLengths,
+    parsePaise,
+    toLatinDigits
+} from '../../utils/validation';
+
+const MAX_REFERRAL_BONUS = 100_000;
+const MAX_MIN_REDEEM = 1_000_000;
+const MAX_PAISE_PER_POINT = 100_000;
+
+export type TextSettingName = 'distributorName' | 'supportPhone' | 'referralBonus' | 'minRedeem' | 'paisePerPoint';
+
+interface TextSetting {
+    keyboardType: KeyboardTypeOptions;
+    getInitialText: (settings: Settings) => string;
+    /** Converts the typed text to the request's value. */
+    schema: z.ZodType<string | number, string>;
+}
+
+const pointValueIssue = {
+    error: () => i18n.t('settings.pointValueInvalid', { max: formatRupees(MAX_PAISE_PER_POINT) })
+};
+
+/** The settings that are edited in a single text field. */
+export const textSettings: Record<TextSettingName, TextSetting> = {
+    distributorName: {
+        keyboardType: 'default',
+        getInitialText: ({ distributorName }) => distributorName,
+        schema: createRequiredTextSchema(maxLengths.name)
+    },
+    supportPhone: {
+        keyboardType: 'phone-pad',
+        getInitialText: ({ supportPhone = '' }) => supportPhone,
+        schema: z.string().trim().transform(toLatinDigits)
+    },
+    referralBonus: {
+        keyboardType: 'number-pad',
+        getInitialText: ({ referralBonus }) => String(referralBonus),
+        schema: createWholeNumberSchema(0, MAX_REFERRAL_BONUS)
+    },
+    minRedeem: {
+        keyboardType: 'number-pad',
+        getInitialText: ({ minRedeem }) => String(minRedeem),
+        schema: createWholeNumberSchema(1, MAX_MIN_REDEEM)
+    },
+    paisePerPoint: {
+        keyboardType: 'decimal-pad',
+        getInitialText: ({ paisePerPoint }) => (paisePerPoint ? (paisePerPoint / PAISE_PER_RUPEE).toFixed(2) : ''),
+        schema: z
+            .string()
+            .transform(parsePaise)
+            .pipe(z.number(pointValueIssue).max(MAX_PAISE_PER_POINT, pointValueIssue))
+    }
+};

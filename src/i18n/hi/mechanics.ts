@@ -1,0 +1,4 @@
+import type * as en from '../en/mechanics';
+import type { Translation } from '../translation';
+
+export const mechanics: Translation<typeof en.mechanics> = {};

@@ -1,0 +1,3 @@
+export function AddMechanicScreen() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function ClaimsScreen() {
+    return null;
+}

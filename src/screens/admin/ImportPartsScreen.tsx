@@ -1,0 +1,3 @@
+export function ImportPartsScreen() {
+    return null;
+}

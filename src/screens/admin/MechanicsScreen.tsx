@@ -1,0 +1,3 @@
+export function MechanicsScreen() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function NewBatchScreen() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function PartFormScreen() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function TodayScansScreen() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function ReferScreen() {
+    return null;
+}

@@ -1,0 +1,5 @@
+import { readData, type ApiClient } from './apiClient';
+
+export function fetchWallet(api: ApiClient) {
+    return readData(api.GET('/wallet'));
+}
