@@ -1,0 +1,108 @@
+package seed
+
+type workshop struct {
+	ownerName, shopName, city string
+}
+
+// regularWorkshops are the mechanics without a test login, from the most active to the least.
+var regularWorkshops = []workshop{
+	{"Anil Kadam", "Kadam Motors", "Pune"},
+	{"Suresh Patil", "Patil Auto Garage", "Kolhapur"},
+	{"Manoj Jadhav", "Sai Car Care", "Pimpri-Chinchwad"},
+	{"Deepak Shinde", "Shinde Automobiles", "Pune"},
+	{"Farhan Ali", "City Garage", "Nashik"},
+	{"Ganesh More", "Shree Ganesh Auto", "Satara"},
+	{"Joseph Thomas", "Highway Service Centre", "Pune"},
+	{"Vijay Rane", "Rane Two Wheelers", "Ratnagiri"},
+	{"Harpreet Singh", "Punjab Diesel Works", "Nanded"},
+	{"Santosh Gaikwad", "Jai Bhavani Garage", "Solapur"},
+	{"Nitin Chavan", "Chavan Auto Point", "Sangli"},
+	{"Abdul Rehman", "Bharat Motor Works", "Malegaon"},
+	{"Prakash Naik", "Konkan Auto Service", "Chiplun"},
+	{"Rahul Sawant", "Speedline Garage", "Thane"},
+	{"Venkata Subrahmanyam Reddy", "Sri Lakshmi Venkateswara Automobile Works", "Chhatrapati Sambhajinagar"},
+	{"Mahesh Kulkarni", "Om Motors", "Pune"},
+	{"रमेश यादव", "यादव ऑटो गैराज", "नागपुर"},
+	{"Sachin Thorat", "Thorat Tractor Service", "Baramati"},
+	{"Irfan Pathan", "Royal Bullet Care", "Ahilyanagar"},
+	{"Kiran Salunkhe", "Krishna Auto Works", "Karad"},
+	{"Ashok Wagh", "Wagh Brothers Garage", "Nashik"},
+	{"Sunil Mane", "Mane Auto Electricals", "Ichalkaranji"},
+	{"Pravin Lokhande", "Samarth Motors", "Chakan"},
+	{"Rajesh Gupta", "Gupta Car Clinic", "Navi Mumbai"},
+	{"Tukaram Bhoir", "Ekvira Auto Garage", "Panvel"},
+	{"Anthony D'Souza", "Tony's Garage", "Vasai"},
+	{"Yogesh Nikam", "Nikam Service Station", "Dhule"},
+	{"Sandeep Kale", "Kale Auto Hub", "Latur"},
+	{"Mustafa Sayyed", "National Auto Works", "Miraj"},
+	{"Balaji Munde", "Balaji Motors", "Beed"},
+	{"Ajay Sharma", "Sharma Wheel Care", "Kalyan"},
+	{"Datta Kamble", "Siddharth Garage", "Solapur"},
+	{"Rohit Ghorpade", "Ajinkya Auto", "Satara"},
+	{"Naresh Prajapati", "Ambika Automobiles", "Bhiwandi"},
+	{"Shankar Koli", "Sagar Auto Service", "Alibag"},
+	{"Umesh Shetty", "Durga Motor Garage", "Pune"},
+	{"Javed Khan", "Star Auto Repairs", "Jalgaon"},
+	{"Amol Deshpande", "Precision Car Works", "Pune"},
+	{"Gurmeet Sandhu", "Khalsa Truck Repairs", "Nagpur"},
+	{"Bhushan Mahajan", "Khandesh Motors", "Bhusawal"},
+	{"Sagar Dhumal", "Dhumal Bike Point", "Shirur"},
+	{"Mohan Pillai", "Kerala Auto Works", "Dombivli"},
+	{"Vishal Kharat", "Kharat Garage", "Jalna"},
+	{"Akash Sonawane", "Akash Auto Care", "Sinnar"},
+	{"Riyaz Mulla", "New India Garage", "Kolhapur"},
+	{"Dilip Ingle", "Vidarbha Motors", "Akola"},
+	{"Chetan Bhandari", "Bhandari Scooter House", "Lonavala"},
+	{"Pandurang Shelke", "Vitthal Auto Garage", "Pandharpur"},
+	{"Nilesh Tambe", "Tambe Automobiles", "Sangamner"},
+	{"Arjun Vishwakarma", "Vishwakarma Engineering", "Thane"},
+	{"Sameer Inamdar", "Deluxe Car Service", "Wai"},
+	{"Kailas Borse", "Godavari Garage", "Kopargaon"},
+	{"Hemant Joshi", "Joshi Motor Works", "Talegaon"},
+	{"Raju Gowda", "Kaveri Auto Service", "Belagavi"},
+	{"Swapnil Jagtap", "Purandar Motors", "Saswad"},
+	{"Altaf Bagwan", "Janata Garage", "Phaltan"},
+	{"Narayan Gawde", "Sindhu Auto Works", "Sawantwadi"},
+	{"Tushar Khot", "Khot Bike Service", "Islampur"},
+	{"Mukesh Choudhary", "Marwar Motors", "Pimpri-Chinchwad"},
+	{"Vinod Meshram", "Orange City Garage", "Wardha"},
+	{"Parvez Ansari", "Ansari Diesel Service", "Bhiwandi"},
+	{"Lakshman Dhangar", "Malhar Auto Garage", "Jejuri"},
+	{"Sunita Waghmare", "Savitri Scooter Care", "Pune"},
+	{"Omkar Bhagat", "Bhagat Auto Zone", "Daund"},
+}
+
+type demoPart struct {
+	name, sku, barcode string
+	pointsEach         int
+	// salesWeight is the part's relative share of scans.
+	salesWeight int
+}
+
+// The barcodes are valid EAN-13 numbers in the 200 range, which GS1 reserves for internal use.
+var demoParts = []demoPart{
+	{"Front brake pad set", "BP-2041", "2004175020410", 50, 5},
+	{"Oil filter", "OF-1102", "2004175011029", 15, 6},
+	{"Spark plug, set of 4", "SP-3304", "2004175033045", 30, 4},
+	{"Air filter", "AF-1210", "2004175012101", 20, 4},
+	{"Clutch plate 200 mm", "CP-5200", "2004175052008", 120, 3},
+	{"Timing belt kit", "TB-6015", "2004175060157", 150, 2},
+	{"Engine oil 5W-30, 3.5 L", "EO-0535", "2004175005356", 60, 4},
+	{"Rear brake shoe set", "BS-2077", "2004175020779", 40, 2},
+	{"Front shock absorber", "SA-7120", "2004175071207", 110, 2},
+	{"Wheel bearing kit", "WB-4408", "2004175044089", 70, 2},
+	{"Diesel fuel filter", "FF-1325", "2004175013252", 25, 2},
+	{"Water pump assembly", "WP-6230", "2004175062304", 100, 1},
+	{"Headlamp bulb H4 60/55 W", "HB-8004", "2004175080049", 10, 2},
+	{"Battery 12 V 35 Ah", "BT-9035", "2004175090352", 200, 2},
+	{"Brake disc rotor 231 mm", "BD-2231", "2004175022315", 90, 1},
+	{"Chain and sprocket kit", "CS-5428", "2004175054286", 65, 2},
+	{"Tie rod end", "TR-7342", "2004175073423", 35, 1},
+	{"Wiper blade pair", "WI-8521", "2004175085211", 15, 1},
+	{"Radiator coolant, 1 L", "RC-0601", "2004175006018", 10, 1},
+	{"Clutch release bearing with concentric slave cylinder", "CB-5290", "2004175052909", 130, 1},
+	{"क्लच केबल", "CC-5011", "", 20, 1},
+	{"Cabin air filter", "CF-1240", "2004175012408", 20, 0},
+	{"Alternator belt 4PK 845", "AB-6845", "2004175068450", 25, 0},
+	{"Lower suspension arm, left", "LA-7451", "", 95, 0},
+}
