@@ -38,9 +38,11 @@ function createStorageState(origin: string, session: Session | undefined) {
 }
 
 async function applyVariant(page: Page, devTools: CDPSession, { viewport, insets, colorScheme }: Variant) {
+    await page.emulateMedia({ colorScheme });
+    // Chromium drops a media query's change event if the query is read first, as the render after a resize does.
+    await page.evaluate('new Promise(requestAnimationFrame)');
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
 }
 
 /** Rejects when the scenario cannot be completed, or when the app throws or logs an error. */

@@ -1,6 +1,7 @@
 import createClient from 'openapi-fetch';
 
 import type { AddMechanicRequest, Code, paths, RegisterRequest } from '../../src/services/schema.gen';
+import { formatQrPayload } from '../../src/utils/labelCode';
 import { getBaseUrl } from './testServer';
 
 export type Account = Awaited<ReturnType<typeof signIn>>;
@@ -77,7 +78,7 @@ export async function createBatch(
 }
 
 export function getQrPayload(code: Code): string {
-    return `MLQ1:${code.token}`;
+    return formatQrPayload(code.token);
 }
 
 export async function claimCode(mechanic: Account, code: Code) {

@@ -1,6 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent, type ComponentType } from 'react';
-import { Platform } from 'react-native';
+import { useEffect, useEffectEvent, useState, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+
+import { BottomSheet } from '../components/BottomSheet';
+import { Button } from '../components/Button';
+import { useTheme } from '../contexts/ThemeContext';
 
 /** Dates are calendar dates in the form YYYY-MM-DD. */
 export interface DatePickerProps {
@@ -52,17 +57,34 @@ function AndroidDatePicker(props: DatePickerProps) {
     return null;
 }
 
+// On iOS the picker is a plain view, and it also reports a change while the user scrolls through months.
 function IosDatePicker(props: DatePickerProps) {
+    const { t, i18n } = useTranslation();
+    const { colors, isDark } = useTheme();
+    const [selectedDate, setSelectedDate] = useState(props.value);
+
     return (
-        <DateTimePicker
-            {...getNativeDateProps(props)}
-            mode="date"
-            display="inline"
-            onValueChange={(_event, date) => props.onSelect(formatCalendarDate(date))}
-        />
+        <BottomSheet
+            title={t('common.pickDate')}
+            onClose={props.onDismiss}
+            footer={<Button label={t('common.done')} onPress={() => props.onSelect(selectedDate)} />}
+        >
+            <DateTimePicker
+                {...getNativeDateProps({ ...props, value: selectedDate })}
+                mode="date"
+                display="inline"
+                locale={i18n.language}
+                accentColor={colors.primary}
+                themeVariant={isDark ? 'dark' : 'light'}
+                onValueChange={(_event, date) => setSelectedDate(formatCalendarDate(date))}
+                style={styles.calendar}
+            />
+        </BottomSheet>
     );
 }
 
 export function DeviceDatePicker(props: DatePickerProps) {
     return Platform.OS === 'android' ? <AndroidDatePicker {...props} /> : <IosDatePicker {...props} />;
 }
+
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });
