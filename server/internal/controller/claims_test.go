@@ -32,7 +32,8 @@ func TestCreateClaim_ReturnsSameClaimOnRetry(t *testing.T) {
 
 func TestCreateClaim_RejectsLargestClaimAsInsufficientBalance(t *testing.T) {
 	f := newPointsFixture(t)
-	f.adminClient.Patch("/admin/settings", api.UpdateSettingsRequest{PaisePerPoint: new(100_000)}).RequireStatus(http.StatusOK)
+	f.adminClient.Patch("/admin/settings", api.UpdateSettingsRequest{PaisePerPoint: new(100_000)}).
+		RequireStatus(http.StatusOK)
 
 	response := f.mechanicClient.Post("/claims", api.CreateClaimRequest{Points: 100_000_000})
 

@@ -13,7 +13,9 @@ import (
 
 func TestGetLeaderboard_ReturnsEntriesAndOwnEntry(t *testing.T) {
 	f := newPointsFixture(t)
-	entry := api.LeaderboardEntry{Rank: 1, UserID: f.mechanic.ID, Name: f.mechanic.Name, City: f.mechanic.City, Points: 600}
+	entry := api.LeaderboardEntry{
+		Rank: 1, UserID: f.mechanic.ID, Name: f.mechanic.Name, City: f.mechanic.City, Points: 600,
+	}
 
 	actual := apitest.Decode[api.Leaderboard](f.mechanicClient.Get("/leaderboard?period=all"), http.StatusOK)
 

@@ -34,8 +34,9 @@ func TestCreateAdjustment_DebitsOnceOnRetry(t *testing.T) {
 	request := api.CreateAdjustmentRequest{Points: -200, Reason: " Copied labels "}
 
 	for range 2 {
-		actual := apitest.Decode[api.Adjustment](client.Post(f.buildMechanicPath("/adjustments"), request), http.StatusCreated)
+		response := client.Post(f.buildMechanicPath("/adjustments"), request)
 
+		actual := apitest.Decode[api.Adjustment](response, http.StatusCreated)
 		assert.Equal(t, api.Adjustment{
 			ID: actual.ID, Points: -200, Reason: "Copied labels", Balance: 400, CreatedAt: testdb.StartTime,
 		}, actual)

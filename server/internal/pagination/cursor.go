@@ -31,7 +31,8 @@ func decodeCursor[K SortKey](cursor string) (position[K], error) {
 	var decoded position[K]
 	content, err := base64.RawURLEncoding.DecodeString(cursor)
 	if err != nil || json.Unmarshal(content, &decoded) != nil || !decoded.isValid() {
-		return decoded, apperror.NewInvalidField("cursor", api.FieldErrorCodeInvalid, "cursor is not a nextCursor of this list")
+		return decoded, apperror.NewInvalidField("cursor", api.FieldErrorCodeInvalid,
+			"cursor is not a nextCursor of this list")
 	}
 	return decoded, nil
 }

@@ -39,9 +39,10 @@ func newFixture(t *testing.T) *fixture {
 }
 
 func (f *fixture) raiseAlert(alert model.FraudAlert) fraud.AlertDetail {
-	require.NoError(f.t, f.notifications.RunTransaction(f.t.Context(), func(tx *gorm.DB, outbox *notification.Outbox) error {
+	err := f.notifications.RunTransaction(f.t.Context(), func(tx *gorm.DB, outbox *notification.Outbox) error {
 		return fraud.RaiseAlert(tx, outbox, alert, testdb.StartTime)
-	}))
+	})
+	require.NoError(f.t, err)
 	return f.listAlerts(fraud.AlertFilter{})[0]
 }
 

@@ -41,8 +41,9 @@ func TestListEntryHistory_ContinuesAfterNewScan(t *testing.T) {
 	firstPage, err := f.service.ListEntryHistory(t.Context(), mechanic.ID, pagination.Request{Limit: new(1)})
 	require.NoError(t, err)
 	f.earnPoints(mechanic, 3)
+	request := pagination.Request{Cursor: firstPage.NextCursor}
 
-	secondPage, err := f.service.ListEntryHistory(t.Context(), mechanic.ID, pagination.Request{Cursor: firstPage.NextCursor})
+	secondPage, err := f.service.ListEntryHistory(t.Context(), mechanic.ID, request)
 
 	require.NoError(t, err)
 	require.Len(t, secondPage.Items, 1)

@@ -15,11 +15,14 @@ import (
 )
 
 func (f *fixture) buildScanRequest(mechanic model.User, points int) ledger.ScanRequest {
-	return ledger.ScanRequest{MechanicID: mechanic.ID, Token: new(f.createCode(points).Token), IdempotencyKey: new(uuid.New())}
+	code := f.createCode(points)
+	return ledger.ScanRequest{MechanicID: mechanic.ID, Token: &code.Token, IdempotencyKey: new(uuid.New())}
 }
 
 func buildAdjustmentRequest(mechanic model.User) ledger.AdjustmentRequest {
-	return ledger.AdjustmentRequest{MechanicID: mechanic.ID, Points: 300, Reason: "Opening", IdempotencyKey: new(uuid.New())}
+	return ledger.AdjustmentRequest{
+		MechanicID: mechanic.ID, Points: 300, Reason: "Opening balance", IdempotencyKey: new(uuid.New()),
+	}
 }
 
 func TestClaimCode_ReplaysFirstResult(t *testing.T) {

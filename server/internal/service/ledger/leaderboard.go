@@ -80,7 +80,8 @@ func (s *Service) GetLeaderboard(ctx context.Context, userID uuid.UUID, period P
 	if err := db.Raw(topEntriesQuery, standings, leaderboardSize).Find(&entries).Error; err != nil {
 		return Leaderboard{}, fmt.Errorf("rank mechanics for period %s: %w", period, err)
 	}
-	if index := slices.IndexFunc(entries, func(entry LeaderboardEntry) bool { return entry.UserID == userID }); index >= 0 {
+	index := slices.IndexFunc(entries, func(entry LeaderboardEntry) bool { return entry.UserID == userID })
+	if index >= 0 {
 		return Leaderboard{Entries: entries, CurrentUserEntry: &entries[index]}, nil
 	}
 	ownEntry, err := findOwnEntry(db, standings, userID)

@@ -30,7 +30,7 @@ func (tx *transaction) checkShortCodeLimit() error {
 		return nil
 	}
 	refusal := apperror.New(http.StatusTooManyRequests, api.ErrorCodeShortCodeBlocked,
-		"%d unknown short codes within %s block shortCode; token is still accepted", len(failureTimes), shortCodeFailureWindow)
+		"%d unknown short codes within %s block shortCode, but not token", len(failureTimes), shortCodeFailureWindow)
 	return refusal.WithRetryAt(failureTimes[0].Add(shortCodeFailureWindow))
 }
 

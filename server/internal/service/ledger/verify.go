@@ -59,7 +59,8 @@ const (
 // up to 100 of each kind. It changes nothing.
 func Verify(ctx context.Context, db *gorm.DB) ([]string, error) {
 	var mismatches []string
-	for _, query := range []string{userTotalMismatchQuery, monthTotalMismatchQuery, codeMismatchQuery, claimMismatchQuery} {
+	queries := []string{userTotalMismatchQuery, monthTotalMismatchQuery, codeMismatchQuery, claimMismatchQuery}
+	for _, query := range queries {
 		var descriptions []string
 		if err := db.WithContext(ctx).Raw(query+" LIMIT ?", maxMismatchCountPerQuery).Scan(&descriptions).Error; err != nil {
 			return nil, fmt.Errorf("verify ledger: %w", err)
