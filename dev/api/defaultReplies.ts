@@ -1,6 +1,6 @@
 import type { Mechanic, User } from '../../src/services/schema.gen';
 import { activeMechanic, createMechanic, distributor, mechanics, referrals, settings } from './fixtures/accounts';
-import { fraudAlerts, notificationsByRole, repeatClaimAlert } from './fixtures/alerts';
+import { fraudAlerts, repeatClaimAlert } from './fixtures/alerts';
 import {
     batches,
     brakePadBatch,
@@ -12,6 +12,7 @@ import {
     unclaimedCode
 } from './fixtures/catalog';
 import { claimHistory, claims, leaderboard, openClaim, scanHistory, scans, wallet } from './fixtures/ledger';
+import { notificationsByRole } from './fixtures/notifications';
 import { report, summary } from './fixtures/reports';
 import { getTimeHoursAgo } from './fixtures/values';
 import { replyWithNoContent, replyWithPages } from './replies';
