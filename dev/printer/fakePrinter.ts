@@ -11,8 +11,8 @@ import { PRINT_WIDTH_DOTS, type PaperWidthMm } from '../../src/printing/paper';
 import { sleep } from '../../src/printing/timers';
 import { createEscPosDecoder } from './escPosDecoder';
 
-export const FAKE_PRINTER: DiscoveredDevice = { id: 'fake-printer', name: 'MPT-II', rssi: -62, isLikelyPrinter: true };
-export const FAKE_WATCH: DiscoveredDevice = { id: 'fake-watch', name: 'Fit Band 4', rssi: -48, isLikelyPrinter: false };
+export const FAKE_PRINTER: DiscoveredDevice = { id: 'fake-printer', name: 'MPT-II', isLikelyPrinter: true };
+export const FAKE_WATCH: DiscoveredDevice = { id: 'fake-watch', name: 'Fit Band 4', isLikelyPrinter: false };
 
 const CHUNK_BYTE_COUNT = 500;
 const CUT_LINE_ROW_COUNT = 2;

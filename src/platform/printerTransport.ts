@@ -23,8 +23,6 @@ export class PrinterError extends Error {
 export interface DiscoveredDevice {
     id: string;
     name: string;
-    /** Received signal strength in dBm. */
-    rssi: number;
     isLikelyPrinter: boolean;
 }
 

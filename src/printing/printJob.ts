@@ -1,48 +1,41 @@
-import type { LabelContent } from './labelContent';
-import type { PrinterSession } from './printerSession';
+import { readJson, writeJson } from './jsonStorage';
+import type { LabelRange } from './printRange';
 
-/** Inclusive and 1-based. */
-export interface LabelRange {
-    firstLabelIndex: number;
-    lastLabelIndex: number;
+/** One run over a range of a batch. It is stored on the phone until it ends, and contains no codes. */
+export interface PrintJob extends LabelRange {
+    id: string;
+    /** A reprint does not change the batch's `printedCount`. */
+    isReprint: boolean;
+    completedLabelIndex: number;
+    /** The label that was started and not completed. Part of it may have been printed. */
+    unconfirmedLabelIndex: number | null;
+    /** Null until the printer has been probed. */
+    reportsStatus: boolean | null;
 }
 
-interface PrintRangeOptions {
-    session: PrinterSession;
-    range: LabelRange;
-    /** Returns the next page of unclaimed labels from `fromLabelIndex`, in order. An empty page ends the batch. */
-    fetchLabels(fromLabelIndex: number): Promise<LabelContent[]>;
-    encodeLabel(label: LabelContent): Uint8Array;
-    onLabelStart(label: LabelContent): void;
-    /** Awaited before the next label starts, so a killed app can repeat one label at most. */
-    saveProgress(completedLabelIndex: number): Promise<void>;
-    /** Stops the job after the label in progress. */
-    signal: AbortSignal;
+export function createPrintJob(id: string, range: LabelRange, isReprint: boolean): PrintJob {
+    return {
+        ...range,
+        id,
+        isReprint,
+        completedLabelIndex: range.firstLabelIndex - 1,
+        unconfirmedLabelIndex: null,
+        reportsStatus: null
+    };
 }
 
-/** Prints the unclaimed labels of `range`, holding one page of codes and one raster at a time. */
-export async function printRange(options: PrintRangeOptions): Promise<void> {
-    const { session, range, signal } = options;
-    let completedLabelIndex = range.firstLabelIndex - 1;
-    let page: LabelContent[] = [];
+export function isJobFinished(job: PrintJob): boolean {
+    return job.completedLabelIndex >= job.lastLabelIndex;
+}
 
-    while (completedLabelIndex < range.lastLabelIndex && !signal.aborted) {
-        if (page.length === 0) {
-            page = await options.fetchLabels(completedLabelIndex + 1);
-        }
-        const [label] = page;
-        if (label?.labelIndex === completedLabelIndex + 1) {
-            options.onLabelStart(label);
-            await session.printLabel(options.encodeLabel(label));
-            page = page.slice(1);
-            completedLabelIndex = label.labelIndex;
-        } else {
-            // Every code before the next unclaimed one is claimed or voided, and counts as completed.
-            completedLabelIndex = Math.min((label?.labelIndex ?? Infinity) - 1, range.lastLabelIndex);
-        }
-        await options.saveProgress(completedLabelIndex);
-    }
+function getStorageKey(batchId: string): string {
+    return `printJob:${batchId}`;
+}
 
-    // Every label is already counted, so a failed feed does not fail the job.
-    await session.feedToTearBar().catch(() => undefined);
+export function readPrintJob(batchId: string): Promise<PrintJob | null> {
+    return readJson<PrintJob | null>(getStorageKey(batchId), null);
+}
+
+export function writePrintJob(batchId: string, job: PrintJob | null): Promise<void> {
+    return writeJson(getStorageKey(batchId), job === null || isJobFinished(job) ? null : job);
 }

@@ -1,21 +1,19 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { readJson, writeJson } from './jsonStorage';
 
-const STORAGE_KEY = 'pinion.unsentPrintProgress';
+const STORAGE_KEY = 'unsentPrintProgress';
 
 /** By batch id, the `printedCount` that the server has not acknowledged. */
 type UnsentProgress = Record<string, number>;
 
 let lastUpdate: Promise<unknown> = Promise.resolve();
 
-export async function readUnsentProgress(): Promise<UnsentProgress> {
-    return JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '{}') as UnsentProgress;
+export function readUnsentProgress(): Promise<UnsentProgress> {
+    return readJson(STORAGE_KEY, {});
 }
 
 /** Runs one update at a time, so that an acknowledgement cannot overwrite a count saved meanwhile. */
 function updateUnsentProgress(update: (progress: UnsentProgress) => UnsentProgress): Promise<void> {
-    const pendingUpdate = lastUpdate.then(async () => {
-        await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(update(await readUnsentProgress())));
-    });
+    const pendingUpdate = lastUpdate.then(async () => writeJson(STORAGE_KEY, update(await readUnsentProgress())));
     lastUpdate = pendingUpdate.catch(() => undefined);
     return pendingUpdate;
 }

@@ -11,7 +11,6 @@ const SCAN_DURATION_MS = 10_000;
 // Android reports neither results nor an error for a sixth scan start within 30 s.
 const MAX_SCAN_STARTS_PER_WINDOW = 5;
 const SCAN_START_WINDOW_MS = 30_000;
-const MIN_RSSI = -127;
 
 /** Returns null for a device that has neither a name nor a printer service, such as a beacon. */
 function toDiscoveredDevice(device: Device): DiscoveredDevice | null {
@@ -20,7 +19,7 @@ function toDiscoveredDevice(device: Device): DiscoveredDevice | null {
     if (name === '' && !isPrinter) {
         return null;
     }
-    return { id: device.id, name: name || device.id, rssi: device.rssi ?? MIN_RSSI, isLikelyPrinter: isPrinter };
+    return { id: device.id, name: name || device.id, isLikelyPrinter: isPrinter };
 }
 
 async function runScan(manager: BleManager, onDiscover: (device: DiscoveredDevice) => void, signal: AbortSignal) {

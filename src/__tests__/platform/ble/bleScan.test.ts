@@ -56,7 +56,7 @@ describe('scan', () => {
         [{ serviceUUIDs: ['18F0'] }, true],
         [{ name: 'Posture band' }, false]
     ])('classifies %j with isLikelyPrinter %s', async (advertisement, isLikelyPrinter) => {
-        mockBleManager({ advertisements: [{ id: 'AA:BB', rssi: -60, ...advertisement }] });
+        mockBleManager({ advertisements: [{ id: 'AA:BB', ...advertisement }] });
 
         expect(await scanDevices()).toMatchObject([{ id: 'AA:BB', isLikelyPrinter }]);
     });

@@ -5,7 +5,7 @@ import { createSampleLabel } from '../../../dev/printer/sampleLabels';
 import { areRowsEqual } from '../../printing/bitmap';
 import { encodeBitmap } from '../../printing/escPos';
 import { openPrinterSession } from '../../printing/printerSession';
-import { printRange } from '../../printing/printJob';
+import { printRange } from '../../printing/printRange';
 import { createTestRenderer } from './labelImages';
 
 const PAGE_SIZE = 3;

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { spacing } from '../../constants/theme';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import type { LabelRange } from '../../printing/printRange';
+import { createWholeNumberSchema } from '../../utils/validation';
+import { FormSheet } from '../FormSheet';
+import { Notice } from '../Notice';
+import { TextField } from '../TextField';
+
+interface ReprintSheetProps {
+    printedCount: number;
+    onReprint: (range: LabelRange) => void;
+    onClose: () => void;
+}
+
+export function ReprintSheet({ printedCount, onReprint, onClose }: ReprintSheetProps) {
+    const { t } = useTranslation();
+    // A label beyond printedCount would be printed a second time when the batch resumes.
+    const labelIndexSchema = createWholeNumberSchema(1, printedCount);
+    const form = useValidatedForm({
+        schema: z
+            .object({ firstLabelIndex: labelIndexSchema, lastLabelIndex: labelIndexSchema })
+            .refine((range) => range.firstLabelIndex <= range.lastLabelIndex, {
+                path: ['lastLabelIndex'],
+                error: t('print.reprint.reversedRange')
+            }),
+        defaultValues: { firstLabelIndex: '', lastLabelIndex: '' },
+        onSubmit(range) {
+            onClose();
+            onReprint(range);
+        }
+    });
+
+    return (
+        <FormSheet
+            title={t('print.reprint.title')}
+            form={form}
+            submitLabel={t('print.reprint.submit')}
+            onClose={onClose}
+        >
+            <Notice
+                tone="warning"
+                title={t('print.reprint.warningTitle')}
+                message={t('print.reprint.warningMessage')}
+            />
+            <View style={styles.fields}>
+                <View style={styles.field}>
+                    <TextField
+                        form={form}
+                        name="firstLabelIndex"
+                        nextField="lastLabelIndex"
+                        label={t('print.reprint.firstLabel')}
+                        keyboardType="number-pad"
+                    />
+                </View>
+                <View style={styles.field}>
+                    <TextField
+                        form={form}
+                        name="lastLabelIndex"
+                        label={t('print.reprint.lastLabel')}
+                        keyboardType="number-pad"
+                    />
+                </View>
+            </View>
+        </FormSheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    fields: { flexDirection: 'row', gap: spacing.md },
+    field: { flex: 1 }
+});
