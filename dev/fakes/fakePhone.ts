@@ -25,6 +25,11 @@ function createMemoryTokenStorage(): TokenStorage {
     };
 }
 
+function createFakeScreenReader() {
+    let isEnabled = false;
+    return { isEnabled: async () => isEnabled, setEnabled: (value: boolean) => void (isEnabled = value) };
+}
+
 /** The dependencies of an app that runs in a test, with the fakes that drive and observe it. */
 export function createFakePhone({ pushToken, ...server }: FakePhoneOptions) {
     const fakes = {
@@ -33,6 +38,7 @@ export function createFakePhone({ pushToken, ...server }: FakePhoneOptions) {
         network: createFakeNetwork(),
         printer: createFakePrinter(),
         push: createFakePushService(pushToken),
+        screenReader: createFakeScreenReader(),
         tokenStorage: createMemoryTokenStorage(),
         sharedTexts: [] as string[],
         copiedTexts: [] as string[],
@@ -59,6 +65,7 @@ export function createFakePhone({ pushToken, ...server }: FakePhoneOptions) {
             openBluetoothSettings: async () => void fakes.openedSettings.push('bluetooth'),
             openLocationSettings: async () => void fakes.openedSettings.push('location')
         },
+        isScreenReaderEnabled: fakes.screenReader.isEnabled,
         DatePicker: fakes.datePicker.DatePicker,
         pickFile: async () => fakes.filesToPick.shift() ?? null,
         printerTransport: fakes.printer.transport,

@@ -59,6 +59,7 @@ export function createPreviewApp(apiBaseUrl: string) {
             openBluetoothSettings: () => showSystemAction('The Bluetooth settings'),
             openLocationSettings: () => showSystemAction('The Location settings')
         },
+        isScreenReaderEnabled: async () => false,
         DatePicker: BrowserDatePicker,
         pickFile: pickBrowserFile,
         printerTransport: printer.transport,

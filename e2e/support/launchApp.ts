@@ -3,6 +3,7 @@ import { cleanup } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { WebSocket } from 'ws';
 
+import { loseResponse } from '../../dev/api/replies';
 import { createFakePhone } from '../../dev/fakes/fakePhone';
 import { pollRecordedPushes } from '../../dev/fakes/pollRecordedPushes';
 import { mountApp } from '../../src/__tests__/support/mountApp';
@@ -13,14 +14,19 @@ import { addTeardownStep, getBaseUrl } from './testServer';
  * Renders the whole app on a new phone, against the test's server: signed in as `account`, or signed out without one.
  * One app runs at a time, so this closes the previous one.
  */
-export async function launchApp(account?: Account) {
+export async function launchApp(account?: Account, { hasPushToken = true } = {}) {
     cleanup();
     await AsyncStorage.clear();
 
-    const pushToken = randomUUID();
+    const requestLinesToLose = new Set<string>();
+    const pushToken = hasPushToken ? randomUUID() : null;
     const phone = createFakePhone({
         apiBaseUrl: getBaseUrl(),
-        fetch: (request) => fetch(request),
+        async fetch(request) {
+            const response = await fetch(request);
+            const isLost = requestLinesToLose.delete(`${request.method} ${new URL(request.url).pathname}`);
+            return isLost ? loseResponse() : response;
+        },
         createWebSocket(url) {
             // Unlike the phone's WebSocket, `ws` throws an error event that has no listener.
             const socket = new WebSocket(url).on('error', () => undefined);
@@ -32,8 +38,14 @@ export async function launchApp(account?: Account) {
         },
         pushToken
     });
-    addTeardownStep(pollRecordedPushes(getBaseUrl(), pushToken, phone.push.emitMessage));
+    if (pushToken) {
+        addTeardownStep(pollRecordedPushes(getBaseUrl(), pushToken, phone.push.emitMessage));
+    }
     addTeardownStep(cleanup);
 
-    return mountApp(phone, account?.session);
+    return {
+        ...(await mountApp(phone, account?.session)),
+        /** The server handles the next such request, for example `POST /scan`, and the app gets no response. */
+        loseNextResponse: (requestLine: string) => void requestLinesToLose.add(requestLine)
+    };
 }

@@ -24,6 +24,7 @@ export interface AppDependencies {
     /** Rejects when no installed app handles the URL's scheme. */
     openUrl: (url: string) => Promise<void>;
     systemSettings: SystemSettings;
+    isScreenReaderEnabled: () => Promise<boolean>;
     DatePicker: DatePicker;
     /** Resolves to null when the user cancels. */
     pickFile: () => Promise<PickedFile | null>;
