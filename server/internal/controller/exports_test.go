@@ -26,7 +26,8 @@ func TestDownloadExport_ReturnsWorkbookWithoutSession(t *testing.T) {
 
 	response := f.NewClient().Get(f.createExportLink("2026-03-01").Path)
 
-	assert.Equal(t, "attachment; filename=pinion-2026-03-01-to-2026-03-31.xlsx", response.Header.Get("Content-Disposition"))
+	const expectedDisposition = "attachment; filename=pinion-2026-03-01-to-2026-03-31.xlsx"
+	assert.Equal(t, expectedDisposition, response.Header.Get("Content-Disposition"))
 	workbook, err := excelize.OpenReader(bytes.NewReader(response.Body))
 	require.NoError(t, err)
 	assert.Equal(t, []string{"Mechanics", "Scans", "Claims", "Bonuses and adjustments"}, workbook.GetSheetList())

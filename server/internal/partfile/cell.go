@@ -21,13 +21,16 @@ const (
 var (
 	scientificNotationPattern = regexp.MustCompile(`(?i)^\d([.,]\d+E\+?|E\+)\d+$`)
 	// Saving 8.90123E+12 again as a number gives 8901230000000: six digits, then zeros.
-	roundedBarcodePattern   = regexp.MustCompile(`^[1-9]\d{5}0{6,}$`)
-	formattedIntegerPattern = regexp.MustCompile(`^(\d[\d,]*)(\.0+)?$`)
+	roundedBarcodePattern = regexp.MustCompile(`^[1-9]\d{5}0{6,}$`)
+	// An integer with group separators or zero decimals: 8.901.234.567.890 or 89,01,23,45,67,890.00.
+	formattedIntegerPattern = regexp.MustCompile(`^(\d{1,3}(?:\.\d{3}){2,}|\d[\d,]*?)(?:[.,]00?)?$`)
 	formulaErrorPattern     = regexp.MustCompile(`^#(N/A|NAME\?|[A-Z/0]+!|#+)$`)
 )
 
+var groupSeparatorRemover = strings.NewReplacer(",", "", ".", "")
+
 // missingBarcodeValues are what people and lookup formulas write for a part without a barcode.
-var missingBarcodeValues = []string{"-", "--", "–", "—", "0", "na", "n/a", "n.a.", "nil", "none", "null"}
+var missingBarcodeValues = []string{"-", "--", "–", "—", "0", "na", "n/a", "n.a.", "nan", "nil", "none", "null"}
 
 // normalizeIdentifier removes the notations ="00731" and '00731, which protect leading zeros from Excel.
 func normalizeIdentifier(cell string) string {
@@ -41,7 +44,7 @@ func normalizeIdentifier(cell string) string {
 func normalizeBarcode(cell string) string {
 	barcode := normalizeIdentifier(cell)
 	if match := formattedIntegerPattern.FindStringSubmatch(barcode); match != nil {
-		barcode = strings.ReplaceAll(match[1], ",", "")
+		barcode = groupSeparatorRemover.Replace(match[1])
 	}
 	if slices.Contains(missingBarcodeValues, strings.ToLower(barcode)) {
 		return ""

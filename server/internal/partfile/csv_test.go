@@ -59,6 +59,7 @@ func TestParse_ReadsCSVLayouts(t *testing.T) {
 		"title above the header": "\"Deccan\" Auto Spares, Pune\nName: price list\n\n" + plainCSV,
 		"blank rows":             strings.ReplaceAll(plainCSV, "\n", "\n\n  \n,,\n"),
 		"trailing delimiters":    "name,sku,barcode\nतेल फिल्टर,00731,036000291452,,\nPlug,SP-4\n",
+		"total rows":             plainCSV + "Total,731,\n,Grand Total:,\n",
 		"repeated header":        plainCSV + "name,sku,barcode\n",
 		"other order and titles": "MRP,EAN (optional),PART NO.,Item Name\n90,036000291452,00731,तेल फिल्टर\n80,,SP-4,Plug",
 		"Hindi titles":           strings.Replace(plainCSV, "name,sku,barcode", "पार्ट का नाम,SKU,बारकोड", 1),
@@ -83,6 +84,9 @@ func TestParse_NormalizesCells(t *testing.T) {
 		"zero-width joiner":    {"क्\u200dष,K-1,", [3]string{"क्\u200dष", "K-1", ""}},
 		"protected zeros":      {`Plug,="007",'036000291452`, [3]string{"Plug", "007", "036000291452"}},
 		"formatted barcode":    {`Plug,P-1,"89,01,23,45,67,890.00"`, [3]string{"Plug", "P-1", "8901234567890"}},
+		"barcode with points":  {`Plug,P-1,"8.901.234.567.000,00"`, [3]string{"Plug", "P-1", "8901234567000"}},
+		"SKU with points":      {"Disc,09.7011.00,", [3]string{"Disc", "09.7011.00", ""}},
+		"brand named Total":    {"Total,TQ-9000,", [3]string{"Total", "TQ-9000", ""}},
 		"no barcode":           {"Plug,P-1,N/A", [3]string{"Plug", "P-1", ""}},
 		"SKU with an E":        {"Plug,1E105,", [3]string{"Plug", "1E105", ""}},
 	} {
@@ -101,20 +105,20 @@ func TestParse_ReportsCauseOfInvalidRow(t *testing.T) {
 		cause api.RowErrorCode
 		value string
 	}{
-		"missing name":        {",P-2,", api.RowErrorFieldName, api.RowErrorCodeRequired, ""},
-		"missing SKU":         {"Total", api.RowErrorFieldSKU, api.RowErrorCodeRequired, ""},
-		"long name":           {longName + ",P-2,", api.RowErrorFieldName, api.RowErrorCodeTooLong, longName},
-		"exponent in barcode": {"Cap,P-2,8.90123E+12", api.RowErrorFieldBarcode, api.RowErrorCodeScientificNotation, "8.90123E+12"},
-		"decimal comma":       {`Cap,P-2,"8,9E+12"`, api.RowErrorFieldBarcode, api.RowErrorCodeScientificNotation, "8,9E+12"},
-		"rounded barcode":     {"Cap,P-2,8901230000000", api.RowErrorFieldBarcode, api.RowErrorCodeScientificNotation, "8901230000000"},
-		"exponent in SKU":     {"Cap,1.00E+105,", api.RowErrorFieldSKU, api.RowErrorCodeScientificNotation, "1.00E+105"},
-		"formula error":       {"Cap,P-2,#N/A", api.RowErrorFieldBarcode, api.RowErrorCodeFormulaError, "#N/A"},
-		"Hindi lost on save":  {"??? ??????,P-2,", api.RowErrorFieldName, api.RowErrorCodeGarbledText, "??? ??????"},
-		"invalid UTF-8":       {"Citro\xebn,P-2,", api.RowErrorFieldName, api.RowErrorCodeGarbledText, "Citro\ufffdn"},
-		"SKU in another case": {"Cap,p-1,", api.RowErrorFieldSKU, api.RowErrorCodeDuplicate, "p-1"},
-		"same GTIN":           {"Cap,P-2,0036000291452", api.RowErrorFieldBarcode, api.RowErrorCodeDuplicate, "0036000291452"},
-		"unquoted delimiter":  {"Cap, red,P-2,8901234567890", "", api.RowErrorCodeExtraCells, ""},
-		"unclosed quote":      {"\"Cap,P-2,\nHose,P-3,", "", api.RowErrorCodeUnbalancedQuote, ""},
+		"missing name":        {",P-2,", "name", "required", ""},
+		"missing SKU":         {"Cap", "sku", "required", ""},
+		"long name":           {longName + ",P-2,", "name", "too_long", longName},
+		"exponent in barcode": {"Cap,P-2,8.90123E+12", "barcode", "scientific_notation", "8.90123E+12"},
+		"decimal comma":       {`Cap,P-2,"8,9E+12"`, "barcode", "scientific_notation", "8,9E+12"},
+		"rounded barcode":     {"Cap,P-2,8901230000000", "barcode", "scientific_notation", "8901230000000"},
+		"exponent in SKU":     {"Cap,1.00E+105,", "sku", "scientific_notation", "1.00E+105"},
+		"formula error":       {"Cap,P-2,#N/A", "barcode", "formula_error", "#N/A"},
+		"Hindi lost on save":  {"??? ??????,P-2,", "name", "garbled_text", "??? ??????"},
+		"invalid UTF-8":       {"Citro\xebn,P-2,", "name", "garbled_text", "Citro\ufffdn"},
+		"SKU in another case": {"Cap,p-1,", "sku", "duplicate", "p-1"},
+		"same GTIN":           {"Cap,P-2,0036000291452", "barcode", "duplicate", "0036000291452"},
+		"unquoted delimiter":  {"Cap, red,P-2,8901234567890", "", "extra_cells", ""},
+		"unclosed quote":      {"\"Cap,P-2,\nHose,P-3,", "", "unbalanced_quote", ""},
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := parseRowErrors(t, []byte("name,sku,barcode\nPlug,P-1,036000291452\n"+testCase.line))
@@ -129,7 +133,8 @@ func TestParse_NumbersCSVRowsAsSpreadsheetsDo(t *testing.T) {
 	table, err := partfile.Parse([]byte("Title\n\nname,sku\n\"Brake\npad\",B-1\n\nPlug,P-1\n"))
 
 	require.NoError(t, err)
-	assert.Equal(t, []partfile.Row{{Number: 4, Name: "Brake pad", SKU: "B-1"}, {Number: 6, Name: "Plug", SKU: "P-1"}}, table.Rows)
+	expected := []partfile.Row{{Number: 4, Name: "Brake pad", SKU: "B-1"}, {Number: 6, Name: "Plug", SKU: "P-1"}}
+	assert.Equal(t, expected, table.Rows)
 }
 
 func TestParse_AcceptsMaximumRowCount(t *testing.T) {

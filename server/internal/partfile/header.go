@@ -8,7 +8,7 @@ import (
 	"pinion/internal/textinput"
 )
 
-// Accepted column titles in normalised form. Where a header has several titles of one list, the earliest in the list wins.
+// Accepted column titles in normalised form. Each list is in order of preference.
 var (
 	nameTitles = []string{
 		"name", "partname", "itemname", "productname", "नाम", "पार्टकानाम",

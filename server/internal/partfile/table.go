@@ -1,12 +1,15 @@
 package partfile
 
 import (
+	"regexp"
 	"strings"
 
 	"pinion/internal/api"
 	"pinion/internal/gtin"
 	"pinion/internal/textinput"
 )
+
+var totalRowPattern = regexp.MustCompile(`^(total|subtotal|grandtotal|कुल)\d*$`)
 
 // RowError is one reason for which a row is refused. Field and Value are empty for a cause of the whole row.
 type RowError struct {
@@ -32,7 +35,7 @@ func newTableBuilder(header header) *tableBuilder {
 func (b *tableBuilder) addRecord(source record) {
 	row := b.header.readRow(source)
 	isBlank := row.Name == "" && row.SKU == "" && row.Barcode == "" && !source.hasUnbalancedQuote
-	if isBlank || b.header.isRepeatedIn(source) {
+	if isBlank || isTotalRow(row) || b.header.isRepeatedIn(source) {
 		return
 	}
 
@@ -49,7 +52,8 @@ func (b *tableBuilder) checkRow(source record, row Row) []RowError {
 		return []RowError{{RowNumber: row.Number, Cause: api.RowErrorCodeUnbalancedQuote}}
 	}
 	// An unquoted delimiter inside a value shifts every later value into the wrong column.
-	if source.cellCount > b.header.cellCount && textinput.Normalize(strings.Join(source.cells[b.header.cellCount:], "")) != "" {
+	if source.cellCount > b.header.cellCount &&
+		textinput.Normalize(strings.Join(source.cells[b.header.cellCount:], "")) != "" {
 		return []RowError{{RowNumber: row.Number, Cause: api.RowErrorCodeExtraCells}}
 	}
 
@@ -71,6 +75,11 @@ func (b *tableBuilder) checkRow(source record, row Row) []RowError {
 		addError(api.RowErrorFieldBarcode, row.Barcode, api.RowErrorCodeDuplicate)
 	}
 	return rowErrors
+}
+
+// isTotalRow reports whether the name and SKU of row hold nothing but a total's label and its sum.
+func isTotalRow(row Row) bool {
+	return totalRowPattern.MatchString(normalizeTitle(row.Name) + normalizeTitle(row.SKU))
 }
 
 // insertKey adds key to keys and reports whether it is new.

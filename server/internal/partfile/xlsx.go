@@ -47,7 +47,8 @@ func parseWorkbook(content []byte) (table Table, err error) {
 	return Table{}, ErrHeaderMissing
 }
 
-// checkUnpackedSize sums the sizes in the archive's directory. archive/zip refuses an entry that exceeds its listed size.
+// checkUnpackedSize sums the sizes in the archive's directory.
+// archive/zip refuses an entry that exceeds its listed size.
 func checkUnpackedSize(content []byte) error {
 	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
 	if err != nil {

@@ -24,7 +24,8 @@ func repeatValue(value string, repeatCount int, generate func() string) func() s
 func newServiceWithInput(t *testing.T) (*Service, BatchInput) {
 	t.Parallel()
 	db := testdb.New(t)
-	return NewService(db, testdb.NewClock().Now), BatchInput{PartID: testdb.CreatePart(t, db).ID, PointsEach: 5, Quantity: 3}
+	input := BatchInput{PartID: testdb.CreatePart(t, db).ID, PointsEach: 5, Quantity: 3}
+	return NewService(db, testdb.NewClock().Now), input
 }
 
 func TestCreateBatch_RedrawsTokenOfAnotherBatch(t *testing.T) {

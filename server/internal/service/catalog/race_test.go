@@ -22,7 +22,9 @@ func executeSQL(statement string) func(tx *gorm.DB) error {
 }
 
 // raceScanWithVoid holds a scan of code and void at their updates of that code, and then releases both.
-func raceScanWithVoid(t *testing.T, server *apitest.Server, code model.Code, void func() error) (scanErr, voidErr error) {
+func raceScanWithVoid(
+	t *testing.T, server *apitest.Server, code model.Code, void func() error,
+) (scanErr, voidErr error) {
 	testdb.CreateAdmin(t, server.DB)
 	request := ledger.ScanRequest{MechanicID: testdb.CreateMechanic(t, server.DB).ID, Token: &code.Token}
 	errs := testdb.RunBehindLock(t, server.DB, executeSQL("SELECT FROM codes FOR UPDATE"), 2, func(index int) error {

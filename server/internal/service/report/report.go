@@ -35,7 +35,8 @@ func (s *Service) GetReport(ctx context.Context, dates DateRange) (api.Report, e
 	if err != nil {
 		return api.Report{}, err
 	}
-	report.PreviousPeriod = api.PreviousPeriod{PointsIssued: previous.PointsIssued, PointsRedeemed: previous.PointsRedeemed}
+	report.PreviousPeriod.PointsIssued = previous.PointsIssued
+	report.PreviousPeriod.PointsRedeemed = previous.PointsRedeemed
 
 	arguments, err := reader.prepareRankings(dates)
 	if err != nil {
