@@ -68,7 +68,9 @@ func runCommand(ctx context.Context, arguments []string, stdio streams) error {
 }
 
 // runWithDatabase opens the pool, calls run, and closes the pool.
-func runWithDatabase(ctx context.Context, settings config.Database, logger *slog.Logger, run func(*gorm.DB) error) error {
+func runWithDatabase(
+	ctx context.Context, settings config.Database, logger *slog.Logger, run func(*gorm.DB) error,
+) error {
 	db, err := database.Open(ctx, settings.URL, settings.MaxConnectionCount, logger)
 	if err != nil {
 		return fmt.Errorf("open DATABASE_URL: %w", err)

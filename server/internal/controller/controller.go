@@ -17,8 +17,6 @@ import (
 
 // Controller implements api.StrictServerInterface.
 type Controller struct {
-	api.StrictServerInterface
-
 	Accounts      *account.Service
 	Catalog       *catalog.Service
 	Fraud         *fraud.Service
@@ -28,3 +26,5 @@ type Controller struct {
 	Settings      *settings.Service
 	PingDatabase  func(ctx context.Context) error
 }
+
+var _ api.StrictServerInterface = (*Controller)(nil)

@@ -11,8 +11,6 @@ import (
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
-
-	"pinion/internal/apperror"
 )
 
 const requestIDHeader = "X-Request-Id"
@@ -40,7 +38,7 @@ func LogRequests(logger *slog.Logger) gin.HandlerFunc {
 			level := slog.LevelInfo
 			if lastError := c.Errors.Last(); lastError != nil {
 				var attribute slog.Attr
-				level, attribute = describeError(lastError.Err, c.Writer.Status())
+				level, attribute = describeError(lastError.Err)
 				attributes = append(attributes, attribute)
 			}
 			logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
@@ -50,15 +48,16 @@ func LogRequests(logger *slog.Logger) gin.HandlerFunc {
 }
 
 // describeError omits the message of a refusal, because it may quote the request.
-func describeError(err error, status int) (slog.Level, slog.Attr) {
-	if refusal, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
-		return slog.LevelInfo, slog.String("code", string(refusal.Body.Code))
-	}
-	if status == http.StatusInternalServerError {
+func describeError(err error) (slog.Level, slog.Attr) {
+	response := convertError(err)
+	switch {
+	case response.Status < http.StatusInternalServerError:
+		return slog.LevelInfo, slog.String("code", string(response.Body.Code))
+	case errors.Is(err, context.Canceled):
+		return slog.LevelInfo, slog.String("error", "client disconnected")
+	case response.Status == http.StatusServiceUnavailable:
+		return slog.LevelWarn, slog.String("error", err.Error())
+	default:
 		return slog.LevelError, slog.String("error", err.Error())
 	}
-	if errors.Is(err, context.Canceled) {
-		return slog.LevelInfo, slog.String("error", "client disconnected")
-	}
-	return slog.LevelWarn, slog.String("error", err.Error())
 }

@@ -2,6 +2,7 @@ package middleware
 
 import (
 	"bytes"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"io"
@@ -65,7 +66,7 @@ func validateRequest(c *gin.Context, declaration *openapi3.Operation) error {
 	if declaration.RequestBody == nil || declaration.RequestBody.Value.Content[gin.MIMEJSON] == nil {
 		return nil
 	}
-	if err := bufferTextBody(c.Request); err != nil {
+	if err := bufferJSONBody(c.Request); err != nil {
 		return err
 	}
 	return buildValidationError(findBodyViolations(input, declaration.RequestBody.Value))
@@ -84,8 +85,8 @@ func findParameterViolations(input *openapi3filter.RequestValidationInput, param
 	return violations
 }
 
-// bufferTextBody checks the encoding before the JSON decoder does, because that replaces invalid bytes silently.
-func bufferTextBody(request *http.Request) error {
+// bufferJSONBody refuses what the JSON decoder would accept silently: invalid UTF-8 and trailing content.
+func bufferJSONBody(request *http.Request) error {
 	content, err := io.ReadAll(request.Body)
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
 		return err
@@ -95,6 +96,9 @@ func bufferTextBody(request *http.Request) error {
 	}
 	if !utf8.Valid(content) {
 		return NewMalformedRequest("request body is not valid UTF-8")
+	}
+	if len(content) > 0 && !json.Valid(content) {
+		return NewMalformedRequest("request body is not valid JSON")
 	}
 	request.Body = io.NopCloser(bytes.NewReader(content))
 	return nil

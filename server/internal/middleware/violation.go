@@ -73,7 +73,7 @@ func convertDecodingError(field string, err error) violation {
 	case errors.Is(err, openapi3filter.ErrInvalidRequired), errors.Is(err, openapi3filter.ErrInvalidEmptyValue):
 		return violation{field, api.FieldErrorCodeRequired, "value is missing"}
 	case field == "":
-		return violation{field, api.FieldErrorCodeInvalid, "value must be JSON, with Content-Type application/json"}
+		return violation{field, api.FieldErrorCodeInvalid, "Content-Type must be application/json"}
 	default:
 		return violation{field, api.FieldErrorCodeInvalid, "value does not parse as the parameter's type"}
 	}

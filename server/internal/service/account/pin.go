@@ -15,7 +15,9 @@ import (
 )
 
 // ChangePIN replaces the caller's PIN, revokes their tokens and returns a new session.
-func (s *Service) ChangePIN(ctx context.Context, caller model.User, attempt PINAttempt, newPIN string) (Session, error) {
+func (s *Service) ChangePIN(
+	ctx context.Context, caller model.User, attempt PINAttempt, newPIN string,
+) (Session, error) {
 	if err := s.confirmPIN(ctx, caller.ID, "currentPin", attempt); err != nil {
 		return Session{}, err
 	}

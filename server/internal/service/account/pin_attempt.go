@@ -20,7 +20,7 @@ const (
 	maxFailedAttemptCount  = 5
 	signInLockDuration     = 15 * time.Minute
 	failedAttemptRetention = 30 * 24 * time.Hour
-	attemptResultTimeout   = 5 * time.Second
+	attemptTimeout         = 5 * time.Second
 )
 
 var (
@@ -63,6 +63,10 @@ func (s *Service) verifyPIN(ctx context.Context, mobile string, attempt PINAttem
 // runAttempt commits the attempt as a failure before it compares the PIN, so that parallel guesses cannot exceed a
 // limit. user is the zero value for an unknown mobile.
 func (s *Service) runAttempt(ctx context.Context, user model.User, mobile string, attempt PINAttempt) error {
+	// A disconnect between the reservation and its release would count a correct PIN as wrong.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), attemptTimeout)
+	defer cancel()
+
 	counter, err := s.reserveAttempt(ctx, mobile, attempt.ClientAddress)
 	if err != nil {
 		return err
@@ -71,10 +75,6 @@ func (s *Service) runAttempt(ctx context.Context, user model.User, mobile string
 	if err != nil {
 		return fmt.Errorf("compare PIN: %w", err)
 	}
-
-	// The result is recorded even if the client has disconnected.
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), attemptResultTimeout)
-	defer cancel()
 	if isCorrect {
 		return s.releaseAttempt(ctx, mobile, attempt.ClientAddress)
 	}
