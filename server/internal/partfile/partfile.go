@@ -17,11 +17,12 @@ const (
 
 // Errors that concern the whole file.
 var (
-	ErrUnreadable    = errors.New("file is neither CSV text nor an unencrypted .xlsx workbook")
-	ErrHeaderMissing = errors.New("no row holds both a name column and a SKU column")
-	ErrEmpty         = errors.New("file has no parts")
-	ErrTooManyRows   = fmt.Errorf("row count exceeds maximum %d", MaxRowCount)
-	ErrTooLarge      = fmt.Errorf("unpacked workbook size exceeds maximum %d bytes", MaxUnpackedByteCount)
+	ErrUnreadable     = errors.New("file is neither CSV text nor an unencrypted .xlsx workbook")
+	ErrHeaderMissing  = errors.New("no row holds both a name column and a SKU column")
+	ErrMultipleSheets = errors.New("more than one visible sheet holds parts")
+	ErrEmpty          = errors.New("file has no parts")
+	ErrTooManyRows    = fmt.Errorf("row count exceeds maximum %d", MaxRowCount)
+	ErrTooLarge       = fmt.Errorf("unpacked workbook size exceeds maximum %d bytes", MaxUnpackedByteCount)
 )
 
 // Row is one valid part. Number is the 1-based row number that a spreadsheet program shows.

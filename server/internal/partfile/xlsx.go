@@ -19,7 +19,6 @@ const maxExactInteger = 1e15
 // formattedNumberPattern matches a number that is shown with group separators, decimals or an exponent.
 var formattedNumberPattern = regexp.MustCompile(`^\d+((,\d+)+(\.\d+)?|\.\d+|(\.\d+)?E\+\d+)$`)
 
-// parseWorkbook reads the first visible sheet that has a header.
 func parseWorkbook(content []byte) (table Table, err error) {
 	if err := checkUnpackedSize(content); err != nil {
 		return Table{}, err
@@ -31,7 +30,13 @@ func parseWorkbook(content []byte) (table Table, err error) {
 		return Table{}, fmt.Errorf("%w: %w", ErrUnreadable, err)
 	}
 	defer func() { err = errors.Join(err, workbook.Close()) }()
+	return parseVisibleSheets(workbook)
+}
 
+// parseVisibleSheets reads the one sheet that holds parts. With several, any choice would drop parts unnoticed.
+func parseVisibleSheets(workbook *excelize.File) (Table, error) {
+	var tables []Table
+	noTableErr := ErrHeaderMissing
 	for _, sheetName := range workbook.GetSheetList() {
 		isVisible, err := workbook.GetSheetVisible(sheetName)
 		if err != nil {
@@ -40,11 +45,22 @@ func parseWorkbook(content []byte) (table Table, err error) {
 		if !isVisible {
 			continue
 		}
-		if table, err := parseRecords(readSheetRecords(workbook, sheetName)); !errors.Is(err, ErrHeaderMissing) {
-			return table, err
+		switch table, err := parseRecords(readSheetRecords(workbook, sheetName)); {
+		case err == nil:
+			tables = append(tables, table)
+		case errors.Is(err, ErrEmpty):
+			noTableErr = ErrEmpty
+		case !errors.Is(err, ErrHeaderMissing):
+			return Table{}, err
+		}
+		if len(tables) > 1 {
+			return Table{}, ErrMultipleSheets
 		}
 	}
-	return Table{}, ErrHeaderMissing
+	if len(tables) == 0 {
+		return Table{}, noTableErr
+	}
+	return tables[0], nil
 }
 
 // checkUnpackedSize sums the sizes in the archive's directory.

@@ -58,14 +58,25 @@ func TestParse_ReadsWorkbookWithTitleAndBlankRows(t *testing.T) {
 	assert.Equal(t, partfile.Table{Rows: []partfile.Row{expected}}, table)
 }
 
-func TestParse_ReadsFirstVisibleSheetWithHeader(t *testing.T) {
+func TestParse_IgnoresHiddenSheetsAndThoseWithoutParts(t *testing.T) {
 	workbook := excelize.NewFile()
 	setRows(t, workbook, firstSheetName, []string{"Instructions"})
 	setRows(t, workbook, "Last year", headerCells, []string{"Old plug", "P-0"})
+	setRows(t, workbook, "Template", headerCells)
 	setRows(t, workbook, "Parts", headerCells, []string{"Plug", "P-1"})
 	require.NoError(t, workbook.SetSheetVisible("Last year", false))
 
 	assert.Equal(t, [][3]string{{"Plug", "P-1", ""}}, parseValues(t, encodeWorkbook(t, workbook)))
+}
+
+func TestParse_RejectsPartsOnSeveralSheets(t *testing.T) {
+	workbook := excelize.NewFile()
+	setRows(t, workbook, "Brakes", headerCells, []string{"Brake pad", "B-1"})
+	setRows(t, workbook, "Plugs", headerCells, []string{"Plug", "P-1"})
+
+	_, err := partfile.Parse(encodeWorkbook(t, workbook))
+
+	assert.ErrorIs(t, err, partfile.ErrMultipleSheets)
 }
 
 func TestParse_ReadsEveryDigitOfNumericCell(t *testing.T) {

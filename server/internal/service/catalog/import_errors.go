@@ -22,6 +22,8 @@ func translateFileError(err error) error {
 	switch {
 	case errors.Is(err, partfile.ErrHeaderMissing):
 		code = api.ErrorCodeImportNoHeader
+	case errors.Is(err, partfile.ErrMultipleSheets):
+		code = api.ErrorCodeImportMultipleSheets
 	case errors.Is(err, partfile.ErrEmpty):
 		code = api.ErrorCodeImportNoRows
 	case errors.Is(err, partfile.ErrTooManyRows):
