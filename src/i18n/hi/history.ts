@@ -7,7 +7,7 @@ export const history: Translation<typeof en.history> = {
         scans: { title: 'अभी कोई स्कैन नहीं', message: 'जो पार्ट लगाएँ उसका लेबल स्कैन करें। उसके पॉइंट यहाँ दिखेंगे।' },
         claims: { title: 'अभी कोई क्लेम नहीं', message: 'पॉइंट रिडीम करने के बाद पेमेंट की जानकारी यहाँ दिखेगी।' }
     },
-    referralBonus: 'रेफ़र बोनस',
+    referralBonus: 'रेफ़रल बोनस',
     pointsAdded: 'पॉइंट जोड़े गए',
     pointsDeducted: 'पॉइंट काटे गए',
     adjustedByDistributor: 'डिस्ट्रीब्यूटर ने बदलाव किया',

@@ -1,0 +1,32 @@
+import { loseResponse, neverRespond } from '../../../dev/api/replies';
+import type { AppDriver } from '../appDriver';
+import type { Scenario } from '../scenario';
+
+function openRefer(app: AppDriver) {
+    return app.press('home.refer');
+}
+
+async function openReferAt(app: AppDriver, textKey: string) {
+    await openRefer(app);
+    await app.scrollTo(textKey);
+}
+
+export const scenarios: Scenario[] = [
+    { name: 'code', account: 'active', run: openRefer },
+    {
+        name: 'progress',
+        account: 'active',
+        isTransient: true,
+        run: (app) => openReferAt(app, 'refer.progress.bonus_paid')
+    },
+    { name: 'empty', account: 'new', isTransient: true, run: (app) => openReferAt(app, 'refer.emptyTitle') },
+    { name: 'suspended', account: 'suspended', run: openRefer },
+    { name: 'loading', account: 'active', replies: { 'GET /referrals': neverRespond }, run: openRefer },
+    {
+        name: 'error',
+        account: 'active',
+        replies: { 'GET /referrals': loseResponse },
+        isTransient: true,
+        run: (app) => openReferAt(app, 'common.retry')
+    }
+];

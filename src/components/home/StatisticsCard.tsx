@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { shadows, spacing } from '../../constants/theme';
+import { useTheme } from '../../contexts/ThemeContext';
+import { Card } from '../Card';
+import { Skeleton } from '../Skeleton';
+import { Text } from '../Text';
+
+interface StatisticsCardProps {
+    /** An undefined `value` is still loading. */
+    statistics: { label: string; value: string | undefined }[];
+    isRaised?: boolean;
+}
+
+export function StatisticsCard({ statistics, isRaised }: StatisticsCardProps) {
+    const { t } = useTranslation();
+    const { colors } = useTheme();
+
+    return (
+        <Card style={[styles.card, isRaised && shadows.large]}>
+            {statistics.map(({ label, value }, index) => (
+                <View
+                    key={label}
+                    accessible
+                    aria-label={`${label}: ${value ?? t('common.loading')}`}
+                    style={[styles.cell, index > 0 && styles.laterCell, { borderColor: colors.border }]}
+                >
+                    <View style={styles.value}>
+                        {value === undefined ? (
+                            <Skeleton width={56} height={18} />
+                        ) : (
+                            <Text variant="figure" align="center" isTabular maxFontSizeMultiplier={1.3}>
+                                {value}
+                            </Text>
+                        )}
+                    </View>
+                    <Text variant="detail" color="textMuted" align="center" maxFontSizeMultiplier={1.5}>
+                        {label}
+                    </Text>
+                </View>
+            ))}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: spacing.md },
+    cell: { flexGrow: 1, flexShrink: 1, minWidth: '25%', alignItems: 'center', paddingHorizontal: spacing.xs },
+    laterCell: { borderLeftWidth: 1 },
+    value: { minHeight: 30, justifyContent: 'center' }
+});

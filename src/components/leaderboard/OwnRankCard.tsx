@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, shadows, spacing } from '../../constants/theme';
+import { useTheme } from '../../contexts/ThemeContext';
+import type { LeaderboardEntry, User } from '../../services/schema.gen';
+import { LeaderboardRow } from './LeaderboardRow';
+
+interface OwnRankCardProps {
+    user: User;
+    entry: LeaderboardEntry | null;
+    /** Overlaps the bottom edge of the scrolling list above it. */
+    isPinned?: boolean;
+}
+
+export function OwnRankCard({ user, entry, isPinned }: OwnRankCardProps) {
+    const { t } = useTranslation();
+    const { colors } = useTheme();
+    const colorStyle = { backgroundColor: colors.warningTint, borderColor: colors.accent };
+
+    function getSubtitle(): string {
+        if (!entry) {
+            return t(user.status === 'suspended' ? 'leaderboard.suspended' : 'leaderboard.unranked');
+        }
+        return entry.pointsToNextRank === undefined
+            ? t('leaderboard.leading')
+            : t('leaderboard.pointsToNextRank', { count: entry.pointsToNextRank, rank: entry.rank - 1 });
+    }
+
+    return (
+        <View style={[styles.card, colorStyle, isPinned && [styles.pinned, shadows.large]]}>
+            <LeaderboardRow name={user.name} rank={entry?.rank} points={entry?.points} subtitle={getSubtitle()} isOwn />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { paddingHorizontal: spacing.lg, borderRadius: radii.card, borderWidth: 1 },
+    pinned: { marginHorizontal: spacing.gutter, marginTop: -spacing.md, marginBottom: spacing.sm }
+});
