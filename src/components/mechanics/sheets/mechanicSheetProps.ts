@@ -1,0 +1,6 @@
+import type { Mechanic } from '../../../services/schema.gen';
+
+export interface MechanicSheetProps {
+    mechanic: Mechanic;
+    onClose: () => void;
+}
