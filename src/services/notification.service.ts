@@ -5,8 +5,8 @@ export function fetchNotifications(api: ApiClient, { cursor }: PageRequest) {
     return readData(api.GET('/notifications', { params: { query: { cursor } } }));
 }
 
-export async function fetchUnreadCount(api: ApiClient): Promise<number> {
-    return (await readData(api.GET('/notifications/unread-count'))).unreadCount;
+export function fetchUnreadCount(api: ApiClient) {
+    return readData(api.GET('/notifications/unread-count'));
 }
 
 export async function markNotificationsRead(api: ApiClient, throughId: string): Promise<void> {

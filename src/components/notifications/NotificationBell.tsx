@@ -7,7 +7,7 @@ import { IconButton } from '../IconButton';
 export function NotificationBell() {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { data: unreadCount } = useUnreadCountQuery();
+    const unreadCount = useUnreadCountQuery().data?.unreadCount;
 
     return (
         <IconButton
