@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -9,6 +10,14 @@ import { EmptyState } from './EmptyState';
 export function CrashScreen({ onRestart }: { onRestart: () => void }) {
     const { t } = useTranslation();
     const { colors } = useTheme();
+    const queryClient = useQueryClient();
+
+    // A cached response that caused the error would cause it again.
+    function clearCacheAndRestart() {
+        queryClient.clear();
+        onRestart();
+    }
+
     return (
         <SafeAreaView style={[styles.screen, { backgroundColor: colors.background }]}>
             <EmptyState
@@ -17,7 +26,7 @@ export function CrashScreen({ onRestart }: { onRestart: () => void }) {
                 title={t('common.crashTitle')}
                 message={t('common.crashMessage')}
             >
-                <Button label={t('common.restart')} icon="refresh" onPress={onRestart} />
+                <Button label={t('common.restart')} icon="refresh" onPress={clearCacheAndRestart} />
             </EmptyState>
         </SafeAreaView>
     );

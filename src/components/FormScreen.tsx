@@ -16,10 +16,19 @@ interface FormScreenProps extends PropsWithChildren {
     form: FormSubmission;
     submitLabel: string;
     isDestructive?: boolean;
+    dataUpdatedAt?: number;
 }
 
 /** A full-screen form whose focused field and submit button stay above the keyboard. */
-export function FormScreen({ title, headerActions, form, submitLabel, isDestructive, children }: FormScreenProps) {
+export function FormScreen({
+    title,
+    headerActions,
+    form,
+    submitLabel,
+    isDestructive,
+    dataUpdatedAt,
+    children
+}: FormScreenProps) {
     const [footerHeight, setFooterHeight] = useState(0);
     const footer = (
         <ScreenFooter isAboveKeyboard onHeightChange={setFooterHeight}>
@@ -28,7 +37,7 @@ export function FormScreen({ title, headerActions, form, submitLabel, isDestruct
     );
 
     return (
-        <ScreenFrame footer={footer}>
+        <ScreenFrame dataUpdatedAt={dataUpdatedAt} footer={footer}>
             <ScreenHeader title={title} actions={headerActions} />
             <KeyboardAwareScrollView
                 bottomOffset={footerHeight + spacing.xxl}

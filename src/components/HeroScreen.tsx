@@ -12,17 +12,19 @@ interface HeroScreenProps extends PropsWithChildren {
     hero: ReactNode;
     /** How many points of the first child lie on top of the header. */
     overlap?: number;
+    /** Stays at the bottom while the content scrolls. */
+    footer?: ReactNode;
     dataUpdatedAt?: number;
     onRefresh?: () => Promise<unknown>;
 }
 
 /** A tab whose gradient header scrolls with its content. */
-export function HeroScreen({ hero, overlap = 0, dataUpdatedAt, onRefresh, children }: HeroScreenProps) {
+export function HeroScreen({ hero, overlap = 0, footer, dataUpdatedAt, onRefresh, children }: HeroScreenProps) {
     const { colors } = useTheme();
     const refreshControl = useRefreshControl(onRefresh, 'onHeader');
 
     return (
-        <ScreenFrame hasGradientHeader dataUpdatedAt={dataUpdatedAt}>
+        <ScreenFrame hasGradientHeader dataUpdatedAt={dataUpdatedAt} footer={footer}>
             <View style={[styles.overscrollBackground, { backgroundColor: colors.headerTop }]} />
             <ScrollView
                 refreshControl={refreshControl}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 const DEBOUNCE_DELAY_MS = 300;
 
@@ -18,11 +18,12 @@ export function useSearch() {
         return () => clearTimeout(timer);
     }, [text, searchQuery]);
 
-    function toggleSearch() {
-        setIsOpen(!isOpen);
+    const closeSearch = useCallback(() => {
+        setIsOpen(false);
         setText('');
         setSearchQuery('');
-    }
+    }, []);
+    const toggleSearch = isOpen ? closeSearch : () => setIsOpen(true);
 
-    return { searchQuery, isOpen, toggleSearch, fieldProps: { value: text, onChangeText: setText } };
+    return { searchQuery, isOpen, toggleSearch, closeSearch, fieldProps: { value: text, onChangeText: setText } };
 }

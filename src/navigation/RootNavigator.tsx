@@ -5,6 +5,7 @@ import { useSession, useSessionState } from '../contexts/SessionContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { useLanguageSync } from '../hooks/account/useLanguageSync';
 import { useSessionRenewal } from '../hooks/auth/useSessionRenewal';
+import { useLiveUpdates } from '../hooks/notifications/useLiveUpdates';
 import { AdminNavigator } from './AdminNavigator';
 import { AuthNavigator } from './AuthNavigator';
 import { MechanicNavigator } from './MechanicNavigator';
@@ -31,5 +32,6 @@ function SignedInNavigator() {
     const { user } = useSession();
     useSessionRenewal();
     useLanguageSync();
+    useLiveUpdates();
     return user.role === 'admin' ? <AdminNavigator /> : <MechanicNavigator />;
 }

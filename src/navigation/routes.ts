@@ -4,6 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ClaimStatus, HistoryType, Part, UserStatus } from '../services/schema.gen';
 
+export type MechanicSection = 'history' | 'claims' | 'alerts' | 'manage';
+
 export type MechanicTabParamList = {
     Home: undefined;
     History: { type: HistoryType } | undefined;
@@ -39,13 +41,15 @@ export type StackParamList = {
     AdminTabs: NavigatorScreenParams<AdminTabParamList>;
     TodayScans: undefined;
     AddMechanic: undefined;
-    MechanicDetail: { mechanicId: string };
+    MechanicDetail: { mechanicId: string; section?: MechanicSection };
     FraudAlerts: undefined;
     NewBatch: { part: Part } | undefined;
     BatchDetail: { batchId: string };
     Print: { batchId: string };
     Parts: undefined;
-    PartForm: { partId: string } | undefined;
+    PartPicker: undefined;
+    NewPart: { name?: string; barcode?: string; isForNewBatch?: boolean } | undefined;
+    EditPart: { partId: string };
     ImportParts: undefined;
     Verify: undefined;
     Reports: undefined;

@@ -19,6 +19,7 @@ export type Resource =
     | 'mechanics'
     | 'notifications'
     | 'parts'
+    | 'printSetup'
     | 'referrals'
     | 'reports'
     | 'scans'

@@ -48,6 +48,10 @@ function serializeClient(client: PersistedClient): string {
     return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
 }
 
-function keepFirstPage(data: object | InfiniteData<unknown>): object {
-    return 'pages' in data ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
+function keepFirstPage(data: unknown): unknown {
+    return isPaged(data) ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
+}
+
+function isPaged(data: unknown): data is InfiniteData<unknown> {
+    return typeof data === 'object' && data !== null && 'pages' in data;
 }

@@ -13,6 +13,7 @@ export const common = {
     closeSearch: 'Close search',
     clearSearch: 'Clear search',
     openSettings: 'Open Settings',
+    pickDate: 'Pick a date',
     optional: '{{label}} (optional)',
     notSet: 'Not set',
     loading: 'Loading',

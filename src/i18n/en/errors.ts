@@ -37,6 +37,8 @@ export const errors = {
     barcode_taken: 'Another part already has this barcode.',
     import_unreadable: 'This file can’t be read. Save it as .xlsx or “CSV UTF-8”, without a password.',
     import_no_header: 'No row has the column headings “Name” and “SKU”. Add them above your parts.',
+    import_multiple_sheets:
+        'Parts are on more than one sheet. Put them on one sheet, or hide the others and import one at a time.',
     import_no_rows: 'There are no parts under the headings in this file.',
     import_too_many_rows: 'This file has more than 50,000 rows. Split it into smaller files.',
     import_invalid_rows: 'Some rows need fixing. Nothing was imported.',

@@ -16,6 +16,7 @@ export const common: Translation<typeof en.common> = {
     closeSearch: 'खोज बंद करें',
     clearSearch: 'खोज हटाएँ',
     openSettings: 'सेटिंग खोलें',
+    pickDate: 'तारीख चुनें',
     optional: '{{label}} (ज़रूरी नहीं)',
     notSet: 'सेट नहीं है',
     loading: 'लोड हो रहा है',

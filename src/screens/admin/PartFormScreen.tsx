@@ -1,3 +1,0 @@
-export function PartFormScreen() {
-    return null;
-}
