@@ -38,7 +38,7 @@ CREATE TABLE users (
     upi_changed_at       timestamptz,
     deleted_at           timestamptz,
     search_text          text NOT NULL GENERATED ALWAYS AS (
-        name || ' ' || coalesce(mobile, '') || ' ' || coalesce(shop_name, '') || ' ' || coalesce(city, '')
+        lower(name || ' ' || coalesce(mobile, '') || ' ' || coalesce(shop_name, '') || ' ' || coalesce(city, ''))
     ) STORED,
 
     CONSTRAINT users_deleted_mobile_check CHECK ((status = 'deleted') = (mobile IS NULL))

@@ -57,6 +57,7 @@ CREATE UNIQUE INDEX ledger_entries_idempotency_key ON ledger_entries (idempotenc
 CREATE UNIQUE INDEX ledger_entries_adjustment_idempotency_key ON ledger_entries (idempotency_key)
     WHERE type = 'adjustment';
 CREATE INDEX ledger_entries_user_id_idx ON ledger_entries (user_id, created_at, id);
+CREATE INDEX ledger_entries_part_id_idx ON ledger_entries (part_id) WHERE part_id IS NOT NULL;
 CREATE INDEX ledger_entries_created_at_idx ON ledger_entries (created_at, id);
 
 -- +goose StatementBegin

@@ -75,8 +75,8 @@ func buildSearchCondition(db *gorm.DB, searchQuery string) (*gorm.DB, error) {
 	if code != nil {
 		return db.Where("code_id = ?", code.ID), nil
 	}
-	pattern := database.BuildContainsPattern(searchQuery)
-	return db.Where("user_id IN (SELECT id FROM users WHERE search_text ILIKE ?)", pattern), nil
+	mechanicIDs := db.Table("users").Select("id").Where(database.BuildSearchCondition("search_text", searchQuery))
+	return db.Where("user_id IN (?)", mechanicIDs), nil
 }
 
 func selectAlertDetails(db *gorm.DB) *gorm.DB {

@@ -47,9 +47,7 @@ func (s *Service) ListClaims(
 	if filter.MechanicID != nil {
 		query = query.Where("claims.user_id = ?", filter.MechanicID)
 	}
-	if searchQuery := textinput.Normalize(filter.SearchQuery); searchQuery != "" {
-		query = query.Where("users.search_text ILIKE ?", database.BuildContainsPattern(searchQuery))
-	}
+	query = query.Where(database.BuildSearchCondition("users.search_text", textinput.Normalize(filter.SearchQuery)))
 	return pagination.FindPage(query, request, getClaimOrder(filter.Status))
 }
 

@@ -66,7 +66,7 @@ func TestListClaims_SearchesClaimantLiterally(t *testing.T) {
 	f.createClaimOf("Ravi Kumar")
 	f.createClaimOf("100% Anil")
 
-	assert.Equal(t, []string{"Ravi Kumar"}, f.listClaimantNames(ledger.ClaimFilter{SearchQuery: " RAVI  k"}))
+	assert.Equal(t, []string{"Ravi Kumar"}, f.listClaimantNames(ledger.ClaimFilter{SearchQuery: " pune  RAVI"}))
 	assert.Equal(t, []string{"100% Anil"}, f.listClaimantNames(ledger.ClaimFilter{SearchQuery: "%"}))
 }
 
