@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from 'playwright-core';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
     const directories = (process.env.PATH ?? '').split(path.delimiter);
@@ -20,5 +20,8 @@ function findChromium(): string {
 }
 
 export function launchChromium() {
-    return chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu', '--font-render-hinting=none'] });
+    return chromium.launch({
+        executablePath: findChromium(),
+        args: ['--disable-gpu', '--disable-software-rasterizer', '--font-render-hinting=none']
+    });
 }

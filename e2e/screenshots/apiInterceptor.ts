@@ -24,7 +24,7 @@ function convertRequest(request: BrowserRequest): Request {
 
 /** Sends reads to the dev server, and overrides and writes to `api`, so that no scenario changes the demo data. */
 export async function interceptApi(page: Page, { api, apiBaseUrl, usesFixtures }: InterceptorOptions) {
-    const state = { isOffline: false, pendingCount: 0, lastActivityTime: Date.now() };
+    const state = { isOffline: false, withheldRequestCount: 0 };
 
     function isServerRoute(request: BrowserRequest): boolean {
         const { route } = api.matchRoute(request.method(), request.url());
@@ -33,18 +33,10 @@ export async function interceptApi(page: Page, { api, apiBaseUrl, usesFixtures }
         );
     }
 
-    async function forwardToServer(route: BrowserRoute) {
-        state.pendingCount++;
-        try {
-            await route.continue();
-            await route.request().response();
-        } finally {
-            state.pendingCount--;
-        }
-    }
-
     async function answerFromMemory(route: BrowserRoute) {
+        state.withheldRequestCount++;
         const response = await api.fetch(convertRequest(route.request())).catch(() => null);
+        state.withheldRequestCount--;
         if (!response) {
             return route.abort();
         }
@@ -55,9 +47,7 @@ export async function interceptApi(page: Page, { api, apiBaseUrl, usesFixtures }
         if (state.isOffline || new URL(route.request().url()).pathname.startsWith('/dev/')) {
             return route.abort();
         }
-        state.lastActivityTime = Date.now();
-        await (isServerRoute(route.request()) ? forwardToServer(route) : answerFromMemory(route));
-        state.lastActivityTime = Date.now();
+        await (isServerRoute(route.request()) ? route.continue() : answerFromMemory(route));
     }
 
     await page.route((url) => url.port === new URL(apiBaseUrl).port, handleRoute);
@@ -65,7 +55,7 @@ export async function interceptApi(page: Page, { api, apiBaseUrl, usesFixtures }
     await page.routeWebSocket(/./, () => undefined);
 
     return {
-        getIdleTimeMs: () => (state.pendingCount > 0 ? 0 : Date.now() - state.lastActivityTime),
+        getWithheldRequestCount: () => state.withheldRequestCount,
         async goOffline() {
             state.isOffline = true;
             await page.evaluate('window.dispatchEvent(new Event("offline"))');

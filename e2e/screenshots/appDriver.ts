@@ -7,6 +7,7 @@ import { i18n } from '../../src/i18n/i18n';
 import type { CodeKind } from '../../src/platform/camera';
 import type { Language } from '../../src/services/schema.gen';
 import type { ApiInterceptor } from './apiInterceptor';
+import { waitUntilPageIdle } from './pageActivity';
 import { createTextPattern, type TextSelector } from './textPattern';
 
 export type AppDriver = ReturnType<typeof createAppDriver>;
@@ -18,16 +19,10 @@ interface AppDriverOptions {
 }
 
 const CONTROL_ROLES = ['button', 'tab', 'link', 'radio', 'switch', 'checkbox'] as const;
-const IDLE_TIME_MS = 150;
 
 export function createAppDriver(page: Page, { api, interceptor, language }: AppDriverOptions) {
     /** Waits until the app has received its data and drawn it. */
-    async function waitUntilIdle() {
-        do {
-            await page.waitForTimeout(IDLE_TIME_MS);
-            await page.evaluate('new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }))');
-        } while (interceptor.getIdleTimeMs() < IDLE_TIME_MS);
-    }
+    const waitUntilIdle = () => waitUntilPageIdle(page, interceptor.getWithheldRequestCount);
 
     /** The topmost sheet, or the whole page without one. */
     function getTopLayer(): Locator {

@@ -9,6 +9,7 @@ import type { Session } from '../../src/services/schema.gen';
 import type { Preview } from '../browser/preview';
 import { interceptApi } from './apiInterceptor';
 import { createAppDriver } from './appDriver';
+import { trackActivity } from './pageActivity';
 import type { Scenario } from './scenario';
 import { getSession } from './sessions';
 import type { Variant } from './variants';
@@ -76,6 +77,7 @@ export async function captureScenario(browser: Browser, { appUrl, apiBaseUrl }: 
         const app = createAppDriver(page, { api, interceptor, language });
         const devTools = await page.context().newCDPSession(page);
 
+        await trackActivity(page);
         await applyVariant(page, devTools, variants[0]);
         await page.goto(appUrl, { timeout: BUNDLE_TIMEOUT_MS });
         await page.waitForFunction(

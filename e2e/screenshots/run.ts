@@ -13,6 +13,7 @@ import { variants, type Variant } from './variants';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const RUNNING_PREVIEW: Preview = { appUrl: 'http://localhost:8081', apiBaseUrl: 'http://127.0.0.1:8080' };
+const STACK_FRAME_PATTERN = /\n +at .*/g;
 const MAX_ERROR_LENGTH = 700;
 
 const { values: options } = parseArgs({
@@ -58,7 +59,8 @@ async function runCaptures(preview: Preview, captures: Capture[]) {
                 console.log(`saved  ${label}`);
             } catch (error) {
                 process.exitCode = 1;
-                console.error(`FAILED ${label}\n${error.message.slice(0, MAX_ERROR_LENGTH)}\n`);
+                const description = error.message.replace(STACK_FRAME_PATTERN, '').slice(0, MAX_ERROR_LENGTH);
+                console.error(`FAILED ${label}\n${description}\n`);
             }
         }
     }

@@ -5,7 +5,6 @@ import type { FirstSteps } from '../../services/schema.gen';
 import { Card } from '../Card';
 import { IconCircle } from '../IconCircle';
 import { ListRow } from '../ListRow';
-import { ProgressBar } from '../ProgressBar';
 import { SectionHeader } from '../SectionHeader';
 
 const steps = [
@@ -18,21 +17,14 @@ const steps = [
 export function FirstStepsCard({ firstSteps }: { firstSteps: FirstSteps }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const doneCount = steps.filter(({ flag }) => firstSteps[flag]).length;
 
-    if (doneCount === steps.length) {
+    if (steps.every(({ flag }) => firstSteps[flag])) {
         return null;
     }
     return (
         <>
             <SectionHeader title={t('adminHome.firstSteps.title')} />
             <Card>
-                <ProgressBar
-                    value={doneCount}
-                    max={steps.length}
-                    label={t('adminHome.firstSteps.title')}
-                    color="success"
-                />
                 {steps.map(({ flag, name, icon, screen }) =>
                     firstSteps[flag] ? (
                         <ListRow

@@ -6,7 +6,7 @@ import type { Settlement } from '../../hooks/claims/useClaims';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { AdminClaim } from '../../services/schema.gen';
-import { formatNumber, formatRupees, joinDetails } from '../../utils/formatters';
+import { formatNumber, formatRupees } from '../../utils/formatters';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { Card } from '../Card';
@@ -27,12 +27,13 @@ export function ClaimCard({ claim, onSettle }: ClaimCardProps) {
     const { formatAge } = useDateFormatter();
     const copyText = useCopyText();
     const { mechanic, upiId } = claim;
+    const isOpen = claim.status === 'open';
 
     return (
         <Card>
             <MechanicRow
                 mechanic={mechanic}
-                subtitle={joinDetails(mechanic.shopName, formatAge(claim.createdAt))}
+                subtitle={[mechanic.shopName, isOpen && formatAge(claim.createdAt)].filter(Boolean).join('\n')}
                 trailing={<ClaimAmount claim={claim} />}
                 isFlush
             />
@@ -50,11 +51,7 @@ export function ClaimCard({ claim, onSettle }: ClaimCardProps) {
                 // Deleting an account erases the UPI id of its claims, so their destination is unknown.
                 mechanic.status !== 'deleted' && <IconLine icon="storefront-outline" text={t('claims.collection')} />
             )}
-            {claim.status === 'open' ? (
-                <OpenClaimActions claim={claim} onSettle={onSettle} />
-            ) : (
-                <ClaimOutcome claim={claim} />
-            )}
+            {isOpen ? <OpenClaimActions claim={claim} onSettle={onSettle} /> : <ClaimOutcome claim={claim} />}
         </Card>
     );
 }

@@ -9,7 +9,7 @@ import { SettleClaimSheet } from './SettleClaimSheet';
 type ClaimListProps = Omit<ComponentProps<typeof PagedList<AdminClaim>>, 'renderItem' | 'layout'>;
 
 export function ClaimList(listProps: ClaimListProps) {
-    // Held above the cards: the sheet must stay to explain a conflict after a refetch has removed its claim.
+    // Held above the cards: a refetch can remove the claim while its sheet shows an error.
     const [settlement, setSettlement] = useState<Settlement>();
 
     return (

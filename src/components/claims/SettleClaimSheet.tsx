@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../contexts/ToastContext';
 import { useSettleClaimMutation, type Settlement } from '../../hooks/claims/useClaims';
+import { hasErrorCode } from '../../services/apiError';
 import { formatRupees } from '../../utils/formatters';
 import { Notice } from '../Notice';
 import { ReasonSheet } from '../ReasonSheet';
@@ -10,7 +11,7 @@ import { UpiDestination } from './UpiDestination';
 
 export function SettleClaimSheet({ settlement, onClose }: { settlement: Settlement; onClose: () => void }) {
     const { t } = useTranslation();
-    const { showSuccess } = useToast();
+    const { showSuccess, showError } = useToast();
     const settleMutation = useSettleClaimMutation(settlement);
     const { claim, action } = settlement;
     const { upiId, amountPaise } = claim;
@@ -18,8 +19,16 @@ export function SettleClaimSheet({ settlement, onClose }: { settlement: Settleme
     const points = t('common.points', { count: claim.points });
 
     async function settleClaim(comment: string) {
-        await settleMutation.mutateAsync(comment);
-        showSuccess(t(`claims.${action}.success`, { name, points }));
+        try {
+            await settleMutation.mutateAsync(comment);
+            showSuccess(t(`claims.${action}.success`, { name, points }));
+        } catch (error) {
+            if (!hasErrorCode(error, 'state_conflict')) {
+                throw error;
+            }
+            // The sheet closes, because it would keep asking the admin to pay a settled claim.
+            showError(t('claims.alreadySettled'));
+        }
         onClose();
     }
 
@@ -55,7 +64,7 @@ export function SettleClaimSheet({ settlement, onClose }: { settlement: Settleme
                 <Notice
                     tone={warnings[0].tone}
                     title={t('claims.warnings.title')}
-                    message={warnings.map(({ explanation }) => explanation).join(' ')}
+                    message={warnings.map(({ explanation }) => explanation).join('\n')}
                 />
             )}
             {upiId ? <UpiDestination upiId={upiId} payeeName={name} amountPaise={amountPaise} /> : null}

@@ -39,6 +39,6 @@ export function IconLine({ icon, text, action }: IconLineProps) {
 
 const styles = StyleSheet.create({
     line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    text: { flexShrink: 1 },
+    text: { flexShrink: 1, minWidth: 0 },
     touchTarget: { paddingVertical: TOUCH_PADDING, marginVertical: -TOUCH_PADDING }
 });

@@ -6,6 +6,7 @@ export const claims = {
     },
     upiId: 'UPI ID',
     copyUpiId: 'Copy UPI ID {{upiId}}',
+    alreadySettled: 'This claim is already settled, so don’t pay it again. You’ll find it under Paid or Rejected.',
     collection: 'Collects in person',
     qr: { show: 'Show QR', hide: 'Hide QR', label: 'UPI payment QR', hint: 'Scan with a UPI app on another phone.' },
     warnings: {
@@ -21,7 +22,7 @@ export const claims = {
     pay: {
         action: 'Mark paid',
         title: 'Pay {{amount}} to {{name}}',
-        upiMessage: 'Pay in your UPI app first, then mark it paid here.',
+        upiMessage: 'Pay by UPI first, then mark it paid here.',
         collectionMessage: 'Pay in person first, then mark it paid here.',
         note: 'Note',
         upiPlaceholder: 'e.g. UPI reference number',
@@ -30,7 +31,7 @@ export const claims = {
     },
     reject: {
         action: 'Reject',
-        title: 'Reject this claim for {{points}}?',
+        title: 'Reject claim for {{points}}?',
         message: 'The points go back to {{name}}’s wallet.',
         placeholder: 'e.g. The UPI ID doesn’t work',
         submit: 'Reject claim',

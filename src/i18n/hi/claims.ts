@@ -9,6 +9,7 @@ export const claims: Translation<typeof en.claims> = {
     },
     upiId: 'UPI आईडी',
     copyUpiId: 'UPI आईडी {{upiId}} कॉपी करें',
+    alreadySettled: 'इस क्लेम का पेमेंट पहले ही दर्ज है या यह नामंज़ूर हो चुका है। दोबारा पेमेंट न करें।',
     collection: 'खुद आकर लेंगे',
     qr: { show: 'QR दिखाएँ', hide: 'QR छिपाएँ', label: 'UPI पेमेंट का QR', hint: 'दूसरे फ़ोन के UPI ऐप से स्कैन करें।' },
     warnings: {
@@ -24,7 +25,7 @@ export const claims: Translation<typeof en.claims> = {
     pay: {
         action: 'पेमेंट दर्ज करें',
         title: '{{name}} को {{amount}} का पेमेंट',
-        upiMessage: 'पहले अपने UPI ऐप से पेमेंट करें, फिर यहाँ दर्ज करें।',
+        upiMessage: 'पहले UPI से पेमेंट करें, फिर यहाँ दर्ज करें।',
         collectionMessage: 'पहले हाथ में पेमेंट दें, फिर यहाँ दर्ज करें।',
         note: 'नोट',
         upiPlaceholder: 'जैसे: UPI रेफ़रेंस नंबर',

@@ -8,7 +8,7 @@ import { SearchToggle } from '../../components/SearchToggle';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useSummaryQuery } from '../../hooks/adminHome/useSummaryQuery';
 import { useClaimsQuery } from '../../hooks/claims/useClaims';
-import { useSearch } from '../../hooks/useSearch';
+import { useTabSearch } from '../../hooks/useTabSearch';
 import type { TabScreenProps } from '../../navigation/routes';
 import type { ClaimStatus } from '../../services/schema.gen';
 import { formatCountLabel } from '../../utils/countLabel';
@@ -17,7 +17,7 @@ const statuses: ClaimStatus[] = ['open', 'paid', 'rejected'];
 
 export function ClaimsScreen({ navigation, route }: TabScreenProps<'Claims'>) {
     const { t } = useTranslation();
-    const search = useSearch();
+    const search = useTabSearch();
     const selectedStatus = route.params?.status ?? 'open';
     const query = useClaimsQuery({ status: selectedStatus }, search.searchQuery);
     const openCount = useSummaryQuery().data?.openClaimCount;

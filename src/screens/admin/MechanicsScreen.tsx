@@ -16,7 +16,7 @@ import { SearchToggle } from '../../components/SearchToggle';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useSummaryQuery } from '../../hooks/adminHome/useSummaryQuery';
 import { listedStatuses, useMechanicsQuery, type ListedStatus } from '../../hooks/mechanics/useMechanicQueries';
-import { useSearch } from '../../hooks/useSearch';
+import { useTabSearch } from '../../hooks/useTabSearch';
 import type { TabScreenProps } from '../../navigation/routes';
 import type { Mechanic } from '../../services/schema.gen';
 import { formatCountLabel } from '../../utils/countLabel';
@@ -30,7 +30,7 @@ const emptyIcons: Record<ListedStatus, IconName> = {
 
 export function MechanicsScreen({ navigation, route }: TabScreenProps<'Mechanics'>) {
     const { t } = useTranslation();
-    const search = useSearch();
+    const search = useTabSearch();
     const pendingCount = useSummaryQuery().data?.pendingRegistrationCount;
     // Fixed at mount, so that deciding the last registration does not switch the list.
     const [initialStatus] = useState<ListedStatus>(pendingCount === 0 ? 'active' : 'pending');
