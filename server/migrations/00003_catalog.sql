@@ -7,7 +7,7 @@ CREATE TABLE parts (
     -- The form in which barcodes are compared: a GTIN padded to 14 digits, any other barcode in upper case.
     barcode_key  text CONSTRAINT parts_barcode_key UNIQUE DEFERRABLE,
     created_at   timestamptz NOT NULL,
-    search_text  text NOT NULL GENERATED ALWAYS AS (name || ' ' || sku || ' ' || coalesce(barcode, '')) STORED,
+    search_text  text NOT NULL GENERATED ALWAYS AS (lower(name || ' ' || sku || ' ' || coalesce(barcode, ''))) STORED,
 
     CHECK ((barcode IS NULL) = (barcode_key IS NULL))
 );
@@ -26,12 +26,13 @@ CREATE TABLE batches (
     status           text NOT NULL CHECK (status IN ('active', 'voided')),
     idempotency_key  uuid CONSTRAINT batches_idempotency_key UNIQUE,
     request_hash     bytea,
-    created_at       timestamptz NOT NULL
+    created_at       timestamptz NOT NULL,
+    search_text      text NOT NULL GENERATED ALWAYS AS (lower(name)) STORED
 );
 
 CREATE INDEX batches_created_at_idx ON batches (created_at, id);
 CREATE INDEX batches_part_id_idx ON batches (part_id);
-CREATE INDEX batches_name_idx ON batches USING gin (name gin_trgm_ops);
+CREATE INDEX batches_search_text_idx ON batches USING gin (search_text gin_trgm_ops);
 
 -- Claiming changes no indexed column, and the fill factor leaves room for the claimed row on its page.
 CREATE TABLE codes (

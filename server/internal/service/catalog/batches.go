@@ -13,7 +13,7 @@ import (
 	"pinion/internal/database"
 	"pinion/internal/model"
 	"pinion/internal/pagination"
-	"pinion/internal/textinput"
+	"pinion/internal/search"
 )
 
 // Batch is a batch with its part.
@@ -46,12 +46,14 @@ var newestBatchesFirst = pagination.Order[Batch, time.Time]{
 func (s *Service) ListBatches(
 	ctx context.Context, searchQuery string, request pagination.Request,
 ) (pagination.Page[Batch], error) {
-	query := s.db.WithContext(ctx).Preload("Part")
-	if searchQuery = textinput.Normalize(searchQuery); searchQuery != "" {
-		// Unlike IN, ANY(ARRAY(...)) lets PostgreSQL combine the indexes of both conditions.
-		const condition = "name ILIKE ? OR part_id = ANY(ARRAY(SELECT id FROM parts WHERE search_text ILIKE ?))"
-		pattern := database.BuildContainsPattern(searchQuery)
-		query = query.Where(condition, pattern, pattern)
+	db := s.db.WithContext(ctx)
+	query := db.Preload("Part")
+	if searchQuery != "" {
+		matchesPart, err := search.MatchReference(db, "part_id", "parts", searchQuery)
+		if err != nil {
+			return pagination.Page[Batch]{}, err
+		}
+		query = query.Where("? OR ?", search.MatchWords(searchQuery), matchesPart)
 	}
 	return pagination.FindPage(query, request, newestBatchesFirst)
 }

@@ -3,7 +3,6 @@ package catalog
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -13,6 +12,7 @@ import (
 	"pinion/internal/gtin"
 	"pinion/internal/model"
 	"pinion/internal/pagination"
+	"pinion/internal/search"
 	"pinion/internal/textinput"
 )
 
@@ -49,12 +49,8 @@ func (s *Service) ListParts(
 	ctx context.Context, searchQuery string, request pagination.Request,
 ) (pagination.Page[ListedPart], error) {
 	query := s.db.WithContext(ctx).Table("parts").Select("*, lower(name) AS lower_name")
-	if searchQuery = textinput.Normalize(searchQuery); searchQuery != "" {
-		matchesAllWords := s.db
-		for word := range strings.FieldsSeq(searchQuery) {
-			matchesAllWords = matchesAllWords.Where("search_text ILIKE ?", database.BuildContainsPattern(word))
-		}
-		query = query.Where(s.db.Where(matchesAllWords).Or("barcode_key = ?", gtin.BuildKey(searchQuery)))
+	if searchQuery != "" {
+		query = query.Where("? OR barcode_key = ?", search.MatchWords(searchQuery), gtin.BuildKey(searchQuery))
 	}
 	return pagination.FindPage(query, request, partsByName)
 }

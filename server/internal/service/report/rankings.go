@@ -1,7 +1,9 @@
 package report
 
 import (
+	"errors"
 	"fmt"
+	"sync"
 	"time"
 
 	"gorm.io/gorm"
@@ -20,18 +22,26 @@ type rankingArguments struct {
 	Limit                  int
 }
 
-func (r totalsReader) prepareRankings(dates DateRange) (rankingArguments, error) {
+func (r totalsReader) readRankings(dates DateRange) (parts []api.TopPart, mechanics []api.TopMechanic, err error) {
 	closedDates, err := r.closeMonths(dates)
 	if err != nil {
-		return rankingArguments{}, err
+		return nil, nil, err
 	}
 	period, closedPeriod := r.getInterval(dates), r.getInterval(closedDates)
-	return rankingArguments{
+	arguments := rankingArguments{
 		Start: period.Start, End: period.End,
 		ClosedStart: closedPeriod.Start, ClosedEnd: closedPeriod.End,
 		ClosedFrom: closedDates.From, ClosedTo: closedDates.To,
 		Limit: rankingLength,
-	}, nil
+	}
+
+	// These two queries take most of a report's time.
+	var group sync.WaitGroup
+	var partsErr, mechanicsErr error
+	group.Go(func() { parts, partsErr = rankParts(r.db, arguments) })
+	group.Go(func() { mechanics, mechanicsErr = rankMechanics(r.db, arguments) })
+	group.Wait()
+	return parts, mechanics, errors.Join(partsErr, mechanicsErr)
 }
 
 const isOutsideClosedMonths = `(

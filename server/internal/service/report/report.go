@@ -38,14 +38,7 @@ func (s *Service) GetReport(ctx context.Context, dates DateRange) (api.Report, e
 	report.PreviousPeriod.PointsIssued = previous.PointsIssued
 	report.PreviousPeriod.PointsRedeemed = previous.PointsRedeemed
 
-	arguments, err := reader.prepareRankings(dates)
-	if err != nil {
-		return api.Report{}, err
-	}
-	if report.TopParts, err = rankParts(reader.db, arguments); err != nil {
-		return api.Report{}, err
-	}
-	if report.TopMechanics, err = rankMechanics(reader.db, arguments); err != nil {
+	if report.TopParts, report.TopMechanics, err = reader.readRankings(dates); err != nil {
 		return api.Report{}, err
 	}
 	if report.NewMechanicCount, err = countNewMechanics(reader.db, reader.getInterval(dates)); err != nil {

@@ -3,17 +3,16 @@ package report
 import (
 	"cmp"
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
-	"pinion/internal/database"
 	"pinion/internal/model"
 	"pinion/internal/pagination"
 	"pinion/internal/randomcode"
-	"pinion/internal/textinput"
+	"pinion/internal/search"
 )
 
 // Scan is the ledger entry of a successful scan, with the rows that it refers to.
@@ -48,7 +47,7 @@ func (s *Service) ListScans(
 
 	query := db.Table("ledger_entries").Preload("User").Preload("Part").Preload("Code").
 		Where("type = 'scan' AND created_at >= @Start AND created_at < @End", calendar.getInterval(dates))
-	if searchQuery = textinput.Normalize(searchQuery); searchQuery != "" {
+	if searchQuery != "" {
 		condition, err := buildSearchCondition(db, searchQuery)
 		if err != nil {
 			return pagination.Page[Scan]{}, err
@@ -58,28 +57,15 @@ func (s *Service) ListScans(
 	return pagination.FindPage(query, request, newestScansFirst)
 }
 
-// buildSearchCondition resolves searchQuery to ids first. With the ids in hand, PostgreSQL can choose
-// the index of a mechanic or a code instead of reading every entry in the date range.
-func buildSearchCondition(db *gorm.DB, searchQuery string) (*gorm.DB, error) {
-	pattern := database.BuildContainsPattern(searchQuery)
-	lookups := []struct {
-		entryColumn string
-		query       *gorm.DB
-	}{
-		{"user_id", db.Model(&model.User{}).Where("search_text ILIKE ?", pattern)},
-		{"part_id", db.Model(&model.Part{}).Where("search_text ILIKE ?", pattern)},
-		{"code_id", db.Model(&model.Code{}).Where("short_code = ?", randomcode.Normalize(searchQuery))},
+func buildSearchCondition(db *gorm.DB, searchQuery string) (clause.Expr, error) {
+	matchesMechanic, err := search.MatchReference(db, "user_id", "users", searchQuery)
+	if err != nil {
+		return clause.Expr{}, err
 	}
-
-	condition := db.Where("false")
-	for _, lookup := range lookups {
-		var ids []uuid.UUID
-		if err := lookup.query.Pluck("id", &ids).Error; err != nil {
-			return nil, fmt.Errorf("resolve search query to %s: %w", lookup.entryColumn, err)
-		}
-		if len(ids) > 0 {
-			condition = condition.Or(lookup.entryColumn+" = ANY(?)", database.NewArray(ids))
-		}
+	matchesPart, err := search.MatchReference(db, "part_id", "parts", searchQuery)
+	if err != nil {
+		return clause.Expr{}, err
 	}
-	return condition, nil
+	return gorm.Expr("? OR ? OR code_id = (SELECT id FROM codes WHERE short_code = ?)",
+		matchesMechanic, matchesPart, randomcode.Normalize(searchQuery)), nil
 }
