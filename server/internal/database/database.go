@@ -71,6 +71,8 @@ func parseConfig(databaseURL string) (*pgx.ConnConfig, error) {
 	if config.ConnectTimeout == 0 {
 		config.ConnectTimeout = defaultConnectTimeout
 	}
+	// Compiling a report query takes longer than it saves.
+	config.RuntimeParams["jit"] = "off"
 	return config, nil
 }
 

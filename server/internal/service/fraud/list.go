@@ -11,6 +11,7 @@ import (
 	"pinion/internal/model"
 	"pinion/internal/pagination"
 	"pinion/internal/randomcode"
+	"pinion/internal/search"
 	"pinion/internal/textinput"
 )
 
@@ -75,8 +76,7 @@ func buildSearchCondition(db *gorm.DB, searchQuery string) (*gorm.DB, error) {
 	if code != nil {
 		return db.Where("code_id = ?", code.ID), nil
 	}
-	mechanicIDs := db.Table("users").Select("id").Where(database.BuildSearchCondition("search_text", searchQuery))
-	return db.Where("user_id IN (?)", mechanicIDs), nil
+	return db.Where("user_id IN (SELECT id FROM users WHERE ?)", search.MatchWords(searchQuery)), nil
 }
 
 func selectAlertDetails(db *gorm.DB) *gorm.DB {

@@ -6,10 +6,9 @@ import (
 
 	"github.com/google/uuid"
 
-	"pinion/internal/database"
 	"pinion/internal/model"
 	"pinion/internal/pagination"
-	"pinion/internal/textinput"
+	"pinion/internal/search"
 )
 
 // recentChangeWindow is how long the admin is warned about a new PIN or UPI id, the signs of a stolen account.
@@ -47,7 +46,7 @@ func (s *Service) ListClaims(
 	if filter.MechanicID != nil {
 		query = query.Where("claims.user_id = ?", filter.MechanicID)
 	}
-	query = query.Where(database.BuildSearchCondition("users.search_text", textinput.Normalize(filter.SearchQuery)))
+	query = query.Where(search.MatchWords(filter.SearchQuery))
 	return pagination.FindPage(query, request, getClaimOrder(filter.Status))
 }
 
