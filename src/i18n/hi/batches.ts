@@ -1,4 +1,71 @@
 import type * as en from '../en/batches';
 import type { Translation } from '../translation';
 
-export const batches: Translation<typeof en.batches> = {};
+export const batches: Translation<typeof en.batches> = {
+    batch: 'बैच',
+    new: 'नया बैच',
+    newBatchOfPart: 'इस पार्ट का नया बैच',
+    search: 'बैच, पार्ट या SKU',
+    emptyTitle: 'अभी कोई बैच नहीं',
+    emptyMessage: 'किसी पार्ट के लिए QR कोड का बैच बनाएँ, फिर लेबल प्रिंट करके हर डिब्बे पर एक चिपकाएँ।',
+    status: { active: 'चालू', voided: 'रद्द' },
+    codeCount_one: '{{count, number}} कोड',
+    codeCount_other: '{{count, number}} कोड',
+    codesTimesPoints: '{{codes}} × {{points}}',
+    pointsEach_one: '{{count, number}} पॉइंट प्रति कोड',
+    pointsEach_other: '{{count, number}} पॉइंट प्रति कोड',
+    createdOn: '{{date}} को बना',
+    notPrinted: 'प्रिंट बाकी',
+    partlyPrinted: '{{printedCount, number}} प्रिंट हुए',
+    printed: 'प्रिंट हो चुके',
+    printProgress: '{{quantity, number}} में से {{printedCount, number}}',
+    printLabels: 'लेबल प्रिंट करें',
+    nothingToPrint: 'प्रिंट करने के लिए कोई बिना क्लेम वाला कोड नहीं बचा।',
+    voidedNotice: 'यह बैच रद्द है। इसके लेबल से अब पॉइंट नहीं मिलते और वे प्रिंट नहीं हो सकते।',
+    actions: 'बैच के विकल्प',
+    codes: 'कोड',
+    searchCodes: 'शॉर्ट कोड या लेबल नंबर',
+    codeStatus: { all: 'सभी', unclaimed: 'क्लेम बाकी', claimed: 'क्लेम हुआ', voided: 'रद्द' },
+    noCodesWithStatus: 'इस बैच में ऐसा कोई कोड नहीं है।',
+    labelNumber: 'लेबल {{labelIndex}}',
+    qrOfLabel: 'लेबल {{labelIndex}} का QR कोड',
+    qrWarning: 'जो मैकेनिक पहले स्कैन करेगा, पॉइंट उसी को मिलेंगे।',
+    claimedBy: 'किसने क्लेम किया',
+    claimedOn: 'कब क्लेम हुआ',
+    form: {
+        part: 'पार्ट',
+        partRequired: 'चुनें कि ये लेबल किस पार्ट के लिए हैं।',
+        pointsEach: 'हर कोड के पॉइंट',
+        quantity: 'कितने कोड',
+        range: '1 से {{max, number}}',
+        name: 'बैच का नाम',
+        nameHint: 'खाली छोड़ने पर पार्ट और आज की तारीख से नाम बनेगा।',
+        atStake: 'इस बैच से बँटने वाले कुल पॉइंट',
+        atStakeHint: 'पॉइंट और कोड की गिनती लिखें।',
+        worth: 'कीमत {{amount}}',
+        generate: 'कोड बनाएँ',
+        generateCount_one: '{{count, number}} कोड बनाएँ',
+        generateCount_other: '{{count, number}} कोड बनाएँ',
+        generated_one: '{{count, number}} कोड प्रिंट के लिए तैयार है',
+        generated_other: '{{count, number}} कोड प्रिंट के लिए तैयार हैं'
+    },
+    voidBatch: {
+        action: 'बैच रद्द करें',
+        detail: 'लेबल खो जाने या चोरी होने पर',
+        title_one: 'बिना क्लेम वाला {{count, number}} कोड रद्द करें?',
+        title_other: 'बिना क्लेम वाले {{count, number}} कोड रद्द करें?',
+        message: 'रद्द लेबल से पॉइंट नहीं मिलते और उसे स्कैन करने पर फ़्रॉड अलर्ट आता है। इसे वापस नहीं लिया जा सकता।',
+        claimedNote_one: 'क्लेम हो चुका {{count, number}} कोड और उसके पॉइंट वैसे ही रहेंगे।',
+        claimedNote_other: 'क्लेम हो चुके {{count, number}} कोड और उनके पॉइंट वैसे ही रहेंगे।',
+        done: 'बैच रद्द हो गया'
+    },
+    voidCode: {
+        action: 'यह कोड रद्द करें',
+        title: 'कोड {{shortCode}} रद्द करें?',
+        message:
+            'लेबल {{labelIndex}} से अब {{points}} नहीं मिलेंगे और उसे स्कैन करने पर फ़्रॉड अलर्ट आएगा। इसे वापस नहीं लिया जा सकता।',
+        confirm: 'कोड रद्द करें',
+        done: 'लेबल {{labelIndex}} रद्द हो गया',
+        alreadyClaimed: 'लेबल {{labelIndex}} अभी-अभी एक मैकेनिक ने क्लेम कर लिया, इसलिए रद्द नहीं हुआ। नाम लिस्ट में देखें।'
+    }
+};

@@ -1,3 +1,34 @@
-export function PartsScreen() {
-    return null;
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { PartBrowser } from '../../components/parts/PartBrowser';
+import { useSearch } from '../../hooks/useSearch';
+import type { StackScreenProps } from '../../navigation/routes';
+
+export function PartsScreen({ navigation }: StackScreenProps<'Parts'>) {
+    const { t } = useTranslation();
+    const search = useSearch();
+
+    const footer = (
+        <ButtonRow>
+            <Button
+                label={t('parts.import.action')}
+                icon="document-text-outline"
+                variant="secondary"
+                onPress={() => navigation.navigate('ImportParts')}
+            />
+            <Button label={t('parts.new')} icon="add" onPress={() => navigation.navigate('NewPart')} />
+        </ButtonRow>
+    );
+
+    return (
+        <PartBrowser
+            title={t('parts.title')}
+            search={search}
+            emptyMessage={t('parts.emptyMessage')}
+            footer={footer}
+            onSelect={(part) => navigation.navigate('EditPart', { partId: part.id })}
+        />
+    );
 }
