@@ -89,7 +89,6 @@ func (s *Service) closeAlert(
 		return AlertDetail{}, apperror.NewConflict(api.ErrorCodeStateConflict,
 			"fraud alert %s is %s, expected open", alertID, alert.Status)
 	}
-	// The lists of claims and mechanics show open alert counts.
-	outbox.PublishToAdmin(api.TopicFraudAlerts, api.TopicClaims, api.TopicMechanics)
+	outbox.PublishToAdmin(api.TopicFraudAlerts)
 	return alert, nil
 }

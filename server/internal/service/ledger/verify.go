@@ -3,8 +3,13 @@ package ledger
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"pinion/internal/database"
+	"pinion/internal/service/settings"
 )
 
 const maxMismatchCountPerQuery = 100
@@ -28,9 +33,10 @@ const (
 		) AS comparison
 		WHERE actual_row <> expected_row`
 
+	// The parameter is the result of listMonthStarts, so bucket 1 is January 1970.
 	monthTotalMismatchQuery = `
 		WITH expected AS (
-			SELECT user_id, date_trunc('month', created_at AT TIME ZONE (SELECT time_zone FROM settings))::date AS month,
+			SELECT user_id, (date '1969-12-01' + width_bucket(created_at, ?) * interval '1 month')::date AS month,
 				count(code_id) AS scan_count, sum(points) AS earned_points, max(created_at) AS last_earned_at
 			FROM ledger_entries WHERE type IN ('scan', 'referral') GROUP BY user_id, month
 		)
@@ -58,14 +64,33 @@ const (
 // Verify compares user totals, month totals, codes and claims with the ledger, and describes each difference,
 // up to 100 of each kind. It changes nothing.
 func Verify(ctx context.Context, db *gorm.DB) ([]string, error) {
+	db = db.WithContext(ctx)
+	currentSettings, err := settings.Load(db)
+	if err != nil {
+		return nil, err
+	}
 	var mismatches []string
-	queries := []string{userTotalMismatchQuery, monthTotalMismatchQuery, codeMismatchQuery, claimMismatchQuery}
-	for _, query := range queries {
+	for _, query := range []clause.Expr{
+		gorm.Expr(userTotalMismatchQuery),
+		gorm.Expr(monthTotalMismatchQuery, database.NewArray(listMonthStarts(currentSettings.Location))),
+		gorm.Expr(codeMismatchQuery),
+		gorm.Expr(claimMismatchQuery),
+	} {
 		var descriptions []string
-		if err := db.WithContext(ctx).Raw(query+" LIMIT ?", maxMismatchCountPerQuery).Scan(&descriptions).Error; err != nil {
+		if err := db.Raw("? LIMIT ?", query, maxMismatchCountPerQuery).Find(&descriptions).Error; err != nil {
 			return nil, fmt.Errorf("verify ledger: %w", err)
 		}
 		mismatches = append(mismatches, descriptions...)
 	}
 	return mismatches, nil
+}
+
+// listMonthStarts returns the first instant of each month from 1970 to 2169. PostgreSQL is not asked for them because
+// it may lack a time zone name that Go has, such as Asia/Calcutta.
+func listMonthStarts(location *time.Location) []time.Time {
+	monthStarts := make([]time.Time, 200*12)
+	for index := range monthStarts {
+		monthStarts[index] = time.Date(1970, time.January+time.Month(index), 1, 0, 0, 0, 0, location)
+	}
+	return monthStarts
 }
