@@ -306,8 +306,9 @@ paths:
     post:
       operationId: importParts
       description: >-
-        The body is a CSV or .xlsx file. All rows are imported or none. 400 `import_unreadable`, `import_no_header`, `import_no_rows`, `import_multiple_sheets`, `import_too_many_rows`, or `import_invalid_rows` with `rowErrors`; 413
-        `payload_too_large`, packed or unpacked.
+        The body is a CSV or .xlsx file. All rows are imported or none. 400 `import_unreadable`, `import_no_header`,
+        `import_no_rows`, `import_multiple_sheets`, `import_too_many_rows`, or `import_invalid_rows` with `rowErrors`;
+        413 `payload_too_large`, packed or unpacked.
       x-access: admin
       x-max-body-bytes: 10485760
       x-timeout-seconds: 120

@@ -2,7 +2,6 @@ package account
 
 import (
 	"context"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,6 +10,7 @@ import (
 	"pinion/internal/database"
 	"pinion/internal/model"
 	"pinion/internal/pagination"
+	"pinion/internal/search"
 	"pinion/internal/textinput"
 )
 
@@ -61,9 +61,7 @@ func (s *Service) ListMechanics(
 	if mobile, isMobile := textinput.ParseMobile(filter.SearchQuery); isMobile {
 		filter.SearchQuery = mobile
 	}
-	for word := range strings.FieldsSeq(textinput.Normalize(filter.SearchQuery)) {
-		query = query.Where("search_text ILIKE ?", database.BuildContainsPattern(word))
-	}
+	query = query.Where(search.MatchWords(filter.SearchQuery))
 	if filter.Status == model.UserPending {
 		return pagination.FindPage(query, request, oldestMechanicFirst)
 	}
