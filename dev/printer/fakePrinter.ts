@@ -55,6 +55,7 @@ export function createFakePrinter(initialSettings: Partial<FakePrinterSettings> 
     let connectedListener: PrinterConnectionListener | null = null;
     let scheduledChange: { labelCount: number; settings: Partial<FakePrinterSettings> } | null = null;
     let disconnectOffset: number | null = null;
+    let writeHold: { labelCount: number; releaseWrite?: () => void } | null = null;
     let uncutRows: Uint8Array[] = [];
     const receivedBytes: number[] = [];
     const subscribers = new Set<() => void>();
@@ -118,6 +119,7 @@ export function createFakePrinter(initialSettings: Partial<FakePrinterSettings> 
         connectedListener = listener;
         return {
             async write(bytes) {
+                await waitWhileHeld();
                 for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
                     const chunk = bytes.subarray(offset, offset + CHUNK_BYTE_COUNT);
                     await waitForTransfer(chunk.length);
@@ -131,6 +133,13 @@ export function createFakePrinter(initialSettings: Partial<FakePrinterSettings> 
             },
             close: () => connectedListener === listener && disconnect()
         };
+    }
+
+    async function waitWhileHeld() {
+        const hold = writeHold;
+        if (hold?.labelCount === state.labels.length) {
+            await new Promise<void>((resolve) => (hold.releaseWrite = resolve));
+        }
     }
 
     async function waitForTransfer(byteCount: number) {
@@ -176,6 +185,14 @@ export function createFakePrinter(initialSettings: Partial<FakePrinterSettings> 
         /** Applies `settings` when the paper next moves after `labelCount` labels in total. */
         configureAfterLabels: (labelCount: number, settings: Partial<FakePrinterSettings>) => {
             scheduledChange = { labelCount, settings };
+        },
+        /** Blocks the write that follows label `labelCount`, which is its status query, until `releaseWrites`. */
+        holdWritesAfterLabels: (labelCount: number) => {
+            writeHold = { labelCount };
+        },
+        releaseWrites: () => {
+            writeHold?.releaseWrite?.();
+            writeHold = null;
         },
         /** Drops the connection after `byteCount` further bytes. */
         disconnectAfterBytes: (byteCount: number) => {

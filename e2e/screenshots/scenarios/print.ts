@@ -3,6 +3,7 @@ import { FAKE_PRINTER, FAKE_WATCH, type FakePrinterSettings } from '../../../dev
 import { createPrintReplies } from '../../../dev/printer/printReplies';
 import type { Batch } from '../../../src/services/schema.gen';
 import type { AppDriver } from '../appDriver';
+import { pressInOrder } from '../pressInOrder';
 import type { Scenario } from '../scenario';
 
 type Step = (app: AppDriver) => Promise<unknown>;
@@ -18,7 +19,7 @@ function createScenario(name: string, batch: Partial<Batch>, ...steps: Step[]): 
             await app.configurePrinter({ bytesPerSecond: null });
             await app.press('tabs.batches');
             await app.press(new RegExp(brakePadBatch.name));
-            await app.press('print.title');
+            await app.press('batches.printLabels');
             await app.waitForText('print.printer.choose');
             for (const step of steps) {
                 await step(app);
@@ -35,10 +36,6 @@ function configureAfterFourLabels(settings: Partial<FakePrinterSettings>): Step 
     return (app) => app.page.evaluate((changes) => window.fakes.printer.configureAfterLabels(4, changes), settings);
 }
 
-function pressControl(name: Parameters<AppDriver['press']>[0]): Step {
-    return (app) => app.press(name);
-}
-
 function printUntil(status: 'stopped' | 'finished'): Step {
     return async (app) => {
         await app.press('print.actions.start');
@@ -46,7 +43,7 @@ function printUntil(status: 'stopped' | 'finished'): Step {
     };
 }
 
-const openPrinterSheet = pressControl('print.printer.choose');
+const openPrinterSheet = pressInOrder('print.printer.choose');
 
 async function connectPrinter(app: AppDriver) {
     await openPrinterSheet(app);
@@ -79,7 +76,7 @@ export const scenarios: Scenario[] = [
     ),
     createScenario('location-off', {}, configurePrinter({ phoneErrorCode: 'location_off' }), openPrinterSheet),
     createScenario('nothing-found', {}, configurePrinter({ isPoweredOn: false }), openPrinterSheet),
-    createScenario('unsupported-printer', {}, openPrinterSheet, pressControl(new RegExp(FAKE_WATCH.name))),
+    createScenario('unsupported-printer', {}, openPrinterSheet, pressInOrder(new RegExp(FAKE_WATCH.name))),
     createScenario(
         'connection-failed',
         {},
@@ -92,17 +89,17 @@ export const scenarios: Scenario[] = [
         'wide-paper-long-name',
         { ...LARGE_BATCH, partName: 'Bosch क्लच प्लेट और प्रेशर प्लेट किट, 200 mm, हैवी ड्यूटी ट्रैक्टर के लिए' },
         connectPrinter,
-        pressControl(/80 mm/)
+        pressInOrder(/80 mm/)
     ),
     createScenario('printing', LARGE_BATCH, connectPrinter, startSlowJob),
-    createScenario('leave', LARGE_BATCH, connectPrinter, startSlowJob, pressControl('common.back')),
+    createScenario('leave', LARGE_BATCH, connectPrinter, startSlowJob, pressInOrder('common.back')),
     createScenario(
         'paused-without-status',
         LARGE_BATCH,
         configurePrinter({ reportsStatus: false }),
         connectPrinter,
         startSlowJob,
-        pressControl('print.actions.pause'),
+        pressInOrder('print.actions.pause'),
         (app) => app.waitForText('print.status.paused')
     ),
     createScenario(
@@ -121,7 +118,7 @@ export const scenarios: Scenario[] = [
     ),
     createScenario('offline', {}, connectPrinter, (app) => app.goOffline(), printUntil('stopped')),
     createScenario('complete', {}, connectPrinter, printUntil('finished')),
-    createScenario('correction', LARGE_BATCH, pressControl('print.correction.title'), (app) =>
+    createScenario('correction', LARGE_BATCH, pressInOrder('print.correction.title'), (app) =>
         app.fill('print.correction.field', '4180')
     ),
     createScenario('reprint', LARGE_BATCH, connectPrinter, (app) => fillReprintRange(app, '4100', '4500')),
@@ -133,12 +130,6 @@ export const scenarios: Scenario[] = [
         (app) => fillReprintRange(app, '101', '1300'),
         (app) => app.waitForText('print.status.stopped')
     ),
-    createScenario('test-label', {}, connectPrinter, pressControl('print.testLabel.title')),
-    createScenario(
-        'fast-mode',
-        {},
-        connectPrinter,
-        pressControl('print.fastMode.title'),
-        pressControl('print.testLabel.print')
-    )
+    createScenario('test-label', {}, connectPrinter, pressInOrder('print.testLabel.title')),
+    createScenario('fast-mode', {}, connectPrinter, pressInOrder('print.fastMode.title', 'print.testLabel.print'))
 ];

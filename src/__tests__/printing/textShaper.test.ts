@@ -4,7 +4,7 @@ const FONT_SIZE = 24;
 const RuntimeTextDecoder = TextDecoder;
 
 async function createShaper() {
-    const { createTextShaper } = await import('../../printing/label/textShaper');
+    const { createTextShaper } = jest.requireActual('../../printing/label/textShaper');
     return createTextShaper(await loadNodeLabelFont());
 }
 

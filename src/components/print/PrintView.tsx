@@ -18,7 +18,6 @@ import { PrintOptions } from './PrintOptions';
 import { PrintSheet, type PrintSheetName } from './PrintSheet';
 import { ProgressCard } from './ProgressCard';
 
-/** In a shorter window the progress card comes first, so that a failure is visible without scrolling. */
 const MIN_PREVIEW_FIRST_HEIGHT = 780;
 
 interface PrintViewProps {
@@ -47,7 +46,8 @@ export function PrintView({ batch, setup, dataUpdatedAt }: PrintViewProps) {
         );
     }
 
-    const isProgressFirst = height / fontScale < MIN_PREVIEW_FIRST_HEIGHT;
+    // The progress card comes first when it would otherwise need scrolling: with a failure, or in a short window.
+    const isProgressFirst = controls.status === 'stopped' || height / fontScale < MIN_PREVIEW_FIRST_HEIGHT;
     const progressCard = <ProgressCard batch={batch} progress={progress} controls={controls} />;
     return (
         <Screen

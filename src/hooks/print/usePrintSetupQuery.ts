@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useDependencies } from '../../contexts/DependenciesContext';
-import type { LabelPart, LabelRenderer } from '../../printing/label/labelRenderer';
+import type * as RendererModule from '../../printing/label/labelRenderer';
 import type { PaperWidthMm } from '../../printing/paper';
 import { readPrinterPreferences, type PrinterPreferences } from '../../printing/printerPreferences';
 import { readPrintJob, type PrintJob } from '../../printing/printJob';
@@ -10,26 +10,31 @@ import { transientQueryOptions } from '../../services/queryClient';
 
 /** What the phone holds when the Print screen opens. */
 export interface PrintSetup {
-    createRenderer(part: LabelPart, paperWidthMm: PaperWidthMm): LabelRenderer;
+    createRenderer(part: RendererModule.LabelPart, paperWidthMm: PaperWidthMm): RendererModule.LabelRenderer;
     preferences: PrinterPreferences;
     savedJob: PrintJob | null;
     unsentPrintedCount: number;
+}
+
+/** Evaluates the renderer, and with it fontkit, on first use instead of at start-up. */
+function requireRendererModule(): typeof RendererModule {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- An inline require is React Native's lazy import.
+    return require('../../printing/label/labelRenderer');
 }
 
 export function usePrintSetupQuery(batchId: string) {
     const { loadLabelFont } = useDependencies();
 
     async function loadSetup(): Promise<PrintSetup> {
-        const [{ createLabelRenderer }, fontBytes, preferences, savedJob, unsentProgress] = await Promise.all([
-            // A dynamic import keeps the evaluation of fontkit out of the app's start-up.
-            import('../../printing/label/labelRenderer'),
+        const [fontBytes, preferences, savedJob, unsentProgress] = await Promise.all([
             loadLabelFont(),
             readPrinterPreferences(),
             readPrintJob(batchId),
             readUnsentProgress()
         ]);
         return {
-            createRenderer: (part, paperWidthMm) => createLabelRenderer(fontBytes, part, paperWidthMm),
+            createRenderer: (part, paperWidthMm) =>
+                requireRendererModule().createLabelRenderer(fontBytes, part, paperWidthMm),
             preferences,
             savedJob,
             unsentPrintedCount: unsentProgress[batchId] ?? 0

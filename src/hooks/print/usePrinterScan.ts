@@ -11,7 +11,7 @@ interface ScanState {
 
 const STARTED_SCAN: ScanState = { isScanning: true, devices: [], error: null };
 
-/** Keeps the order of discovery, so that a row does not move while the user reaches for it. */
+/** Appends `device`, or replaces the entry that has its id. */
 function mergeDevice(devices: DiscoveredDevice[], device: DiscoveredDevice): DiscoveredDevice[] {
     return [...new Map([...devices, device].map((entry) => [entry.id, entry])).values()];
 }
