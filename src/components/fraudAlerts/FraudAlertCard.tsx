@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../constants/theme';
 import { useToast } from '../../contexts/ToastContext';
@@ -56,10 +57,14 @@ export function FraudAlertCard({ alert, onSuspend }: FraudAlertCardProps) {
                     formatDateTime(alert.lastOccurredAt),
                     t('fraudAlerts.occurrences', { count: occurrenceCount })
                 )}
-                trailing={status !== 'open' && <StatusPill tone="neutral" label={t(`fraudAlerts.status.${status}`)} />}
             />
             <Text variant="detail">{t(`fraudAlerts.explanation.${type}`)}</Text>
             <FraudAlertDetails alert={alert} />
+            {status !== 'open' && (
+                <View style={styles.status}>
+                    <StatusPill tone="neutral" icon="checkmark" label={t(`fraudAlerts.status.${status}`)} />
+                </View>
+            )}
             {status === 'open' && (
                 <ButtonRow>
                     <Button
@@ -83,3 +88,7 @@ export function FraudAlertCard({ alert, onSuspend }: FraudAlertCardProps) {
         </Card>
     );
 }
+
+const styles = StyleSheet.create({
+    status: { flexDirection: 'row' }
+});

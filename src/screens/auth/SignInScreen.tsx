@@ -49,7 +49,7 @@ export function SignInScreen({ onPending }: { onPending: (credentials: Credentia
 
     return (
         <AuthLayout>
-            <BrandHeader />
+            {!rejectionReason && <BrandHeader />}
             <AuthCard>
                 <Text variant="title" role="heading">
                     {t('auth.signIn')}
