@@ -9,6 +9,9 @@ export interface Preview {
     apiBaseUrl: string;
 }
 
+/** The first page load waits for Metro to build the bundle. */
+export const BUNDLE_TIMEOUT_MS = 300_000;
+
 const METRO_POLL_INTERVAL_MS = 500;
 
 async function findFreePort(): Promise<number> {

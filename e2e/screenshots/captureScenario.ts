@@ -6,7 +6,8 @@ import { createInMemoryApi } from '../../dev/api/inMemoryApi';
 import { SESSION_TOKEN_KEY } from '../../dev/preview/browserStandIns';
 import { languages } from '../../src/i18n/languages';
 import type { Session } from '../../src/services/schema.gen';
-import type { Preview } from '../browser/preview';
+import { collectPageErrors } from '../browser/pageErrors';
+import { BUNDLE_TIMEOUT_MS, type Preview } from '../browser/preview';
 import { interceptApi } from './apiInterceptor';
 import { createAppDriver } from './appDriver';
 import { trackActivity } from './pageActivity';
@@ -25,7 +26,6 @@ export interface Capture {
 export const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 
 const ACTION_TIMEOUT_MS = 20_000;
-const BUNDLE_TIMEOUT_MS = 300_000;
 const HIDE_FAKES_STYLE = '[data-testid^="fake-"] { display: none !important; } * { outline: none !important; }';
 
 function createStorageState(origin: string, session: Session | undefined) {
@@ -60,14 +60,7 @@ export async function captureScenario(browser: Browser, { appUrl, apiBaseUrl }: 
     });
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
 
-    const problems = new Set<string>();
-    page.on('pageerror', (error) => problems.add(error.message));
-    // The browser's own reports of failed requests have no arguments.
-    page.on(
-        'console',
-        (message) => message.type() === 'error' && message.args().length > 0 && problems.add(message.text())
-    );
-
+    const errorMessages = collectPageErrors(page);
     const saveScreenshot = (suffix: string) =>
         page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${id}.${suffix}.png`), style: HIDE_FAKES_STYLE });
 
@@ -94,14 +87,14 @@ export async function captureScenario(browser: Browser, { appUrl, apiBaseUrl }: 
             await saveScreenshot(variant.name);
         }
     } catch (error) {
-        problems.add(error.message);
+        errorMessages.add(error.message);
         await saveScreenshot('failed');
     } finally {
         await page.unrouteAll({ behavior: 'ignoreErrors' });
         await page.close();
     }
 
-    if (problems.size > 0) {
-        throw new Error([...problems].join('\n'));
+    if (errorMessages.size > 0) {
+        throw new Error([...errorMessages].join('\n'));
     }
 }

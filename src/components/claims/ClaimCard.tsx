@@ -64,7 +64,7 @@ function ClaimAmount({ claim: { points, amountPaise } }: { claim: AdminClaim }) 
                 {amountPaise ? formatRupees(amountPaise) : formatNumber(points)}
             </Text>
             <Text variant="caption" color="textMuted">
-                {t(amountPaise ? 'common.points' : 'mechanics.pointsUnit', { count: points })}
+                {t(amountPaise ? 'common.points' : 'home.pointsUnit', { count: points })}
             </Text>
         </View>
     );

@@ -42,7 +42,7 @@ function Balance({ mechanic: { balance, openAlertCount } }: { mechanic: Mechanic
                 <StatusPill tone="danger" icon="warning" label={t('mechanics.alertCount', { count: openAlertCount })} />
             ) : (
                 <Text variant="caption" color="textMuted">
-                    {t('mechanics.pointsUnit', { count: balance })}
+                    {t('home.pointsUnit', { count: balance })}
                 </Text>
             )}
         </View>

@@ -23,8 +23,6 @@ export const mechanics = {
     },
     call: 'Call {{name}}',
     referredByName: 'Referred by {{name}}',
-    pointsUnit_one: 'point',
-    pointsUnit_other: 'points',
     alertCount_one: '{{count, number}} alert',
     alertCount_other: '{{count, number}} alerts',
     balance: 'Wallet balance',

@@ -17,8 +17,6 @@ export const mechanics: Translation<typeof en.mechanics> = {
     },
     call: '{{name}} को कॉल करें',
     referredByName: '{{name}} ने रेफ़र किया',
-    pointsUnit_one: 'पॉइंट',
-    pointsUnit_other: 'पॉइंट',
     alertCount_one: '{{count, number}} अलर्ट',
     alertCount_other: '{{count, number}} अलर्ट',
     balance: 'वॉलेट बैलेंस',

@@ -1,0 +1,137 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { openClaim } from '../../../../dev/api/fixtures/ledger';
+import { neverRespond, replyWithError, replyWithPages } from '../../../../dev/api/replies';
+import { fillField, pressButton, pressControl } from '../../support/actions';
+import { submitClaimRejection, submitPayment } from '../../support/adminActions';
+import { renderApp } from '../../support/renderApp';
+
+const PAY_ROUTE = 'POST /admin/claims/{id}/pay';
+const REJECT_ROUTE = 'POST /admin/claims/{id}/reject';
+
+async function showClaim(changes = {}) {
+    const app = await renderApp({
+        role: 'admin',
+        replies: { 'GET /admin/claims': replyWithPages([{ ...openClaim, ...changes }]) }
+    });
+    await pressControl('tab', 'Claims');
+    await screen.findByText('Anil Kadam');
+    return app;
+}
+
+it.each([
+    ['Paid', 'Paid in cash at the counter'],
+    ['Rejected', 'Sent twice by mistake']
+])('lists %s claims with their comment and no action', async (listName, expectedComment) => {
+    await renderApp({ role: 'admin' });
+    await pressControl('tab', 'Claims');
+
+    await pressControl('tab', listName);
+
+    expect(await screen.findByText(expectedComment)).toBeOnTheScreen();
+    expect(screen.queryByText('Mark paid')).not.toBeOnTheScreen();
+});
+
+it('searches the selected list on the server', async () => {
+    const app = await showClaim();
+    app.api.setReply('GET /admin/claims', replyWithPages([]));
+
+    await pressButton('Search');
+    await fillField('Name, mobile, shop or city', 'Joseph');
+
+    await screen.findByText('No results');
+    expect(app.api.getRequests('GET /admin/claims').at(-1).query).toEqual({ status: 'open', searchQuery: 'Joseph' });
+});
+
+it('copies the UPI id', async () => {
+    const app = await showClaim();
+
+    await pressButton(/Copy UPI ID/);
+
+    expect(app.copiedTexts).toEqual(['anil.motors@examplebank']);
+});
+
+it('shows a payment QR with the destination and amount of the claim', async () => {
+    await showClaim();
+
+    await pressButton('Mark paid');
+    await pressButton('Show QR');
+
+    expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(
+        'upi://pay?pa=anil.motors@examplebank&pn=Anil%20Kadam&am=1250.00&cu=INR'
+    );
+});
+
+it('asks for payment in person, in points, without a UPI id or rupee value', async () => {
+    await showClaim({ upiId: undefined, amountPaise: undefined });
+
+    await pressButton('Mark paid');
+
+    expect(screen.getByText('Pay 2,500 points to Anil Kadam')).toBeOnTheScreen();
+    expect(screen.queryByText('Show QR')).not.toBeOnTheScreen();
+});
+
+it.each([
+    ['Suspended', 'This mechanic is suspended.', { mechanic: { ...openClaim.mechanic, status: 'suspended' } }],
+    ['2 alerts', '2 fraud alerts are open.', { openAlertCount: 2 }],
+    ['UPI ID changed', 'The UPI ID changed in the last week.', { hasRecentUpiChange: true }],
+    ['PIN changed', 'The PIN changed in the last week.', { hasRecentPinChange: true }]
+])('warns "%s" on the card and in the payment sheet', async (expectedLabel, expectedExplanation, changes) => {
+    await showClaim(changes);
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+
+    await pressButton('Mark paid');
+
+    expect(screen.getByText(expectedExplanation)).toBeOnTheScreen();
+});
+
+it('marks a claim paid with the typed note', async () => {
+    const app = await showClaim();
+
+    await submitPayment('UPI ref 4471');
+
+    await screen.findByText('Marked paid to Anil Kadam');
+    expect(app.api.getRequests(PAY_ROUTE)).toMatchObject([{ id: openClaim.id, body: { note: 'UPI ref 4471' } }]);
+});
+
+it('removes a paid claim from Open before the refetch answers', async () => {
+    const app = await showClaim();
+    app.api.setReply('GET /admin/claims', neverRespond);
+
+    await submitPayment();
+
+    expect(await screen.findByText('Nothing to pay')).toBeOnTheScreen();
+});
+
+it('explains, closes the sheet and refreshes when the claim was settled meanwhile', async () => {
+    const app = await showClaim();
+    app.api.setReply(PAY_ROUTE, replyWithError(409, 'state_conflict'));
+    await pressButton('Mark paid');
+    app.api.setReply('GET /admin/claims', replyWithPages([]));
+
+    await pressButton('Mark paid');
+
+    expect(await screen.findByText(/already settled/)).toBeOnTheScreen();
+    expect(await screen.findByText('Nothing to pay')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText('Mark paid')).not.toBeOnTheScreen());
+});
+
+it('keeps the note of a payment that could not be sent offline', async () => {
+    const app = await showClaim();
+    await app.setOnline(false);
+
+    await submitPayment('UPI ref 4471');
+
+    expect(await screen.findByText(/nothing was sent/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('UPI ref 4471');
+});
+
+it('does not reject a claim without a reason', async () => {
+    const app = await showClaim();
+
+    await submitClaimRejection(' ');
+
+    expect(await screen.findByText('Please fill this in.')).toBeOnTheScreen();
+    expect(app.api.getRequests(REJECT_ROUTE)).toEqual([]);
+});
