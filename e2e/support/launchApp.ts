@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { WebSocket } from 'ws';
 
@@ -15,7 +15,7 @@ import { addTeardownStep, getBaseUrl } from './testServer';
  * One app runs at a time, so this closes the previous one.
  */
 export async function launchApp(account?: Account, { hasPushToken = true } = {}) {
-    cleanup();
+    await cleanupAsync();
     await AsyncStorage.clear();
 
     const requestLinesToLose = new Set<string>();
@@ -41,7 +41,7 @@ export async function launchApp(account?: Account, { hasPushToken = true } = {})
     if (pushToken) {
         addTeardownStep(pollRecordedPushes(getBaseUrl(), pushToken, phone.push.emitMessage));
     }
-    addTeardownStep(cleanup);
+    addTeardownStep(cleanupAsync);
 
     return {
         ...(await mountApp(phone, account?.session)),
