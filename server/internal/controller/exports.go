@@ -2,9 +2,11 @@ package controller
 
 import (
 	"context"
-	"errors"
+	"fmt"
+	"io"
 	"mime"
 	"net/http"
+	"time"
 
 	"pinion/internal/api"
 	"pinion/internal/service/report"
@@ -25,22 +27,25 @@ func (c *Controller) CreateExportLink(
 func (c *Controller) DownloadExport(
 	ctx context.Context, request api.DownloadExportRequestObject,
 ) (api.DownloadExportResponseObject, error) {
-	export, err := c.Reports.OpenExport(ctx, request.ExportToken)
+	dates, err := c.Reports.ParseExportToken(request.ExportToken)
 	if err != nil {
 		return nil, err
 	}
-	return exportResponse{export: export}, nil
+	return exportResponse{
+		fileName:  fmt.Sprintf("pinion-%s-to-%s.xlsx", dates.From.Format(time.DateOnly), dates.To.Format(time.DateOnly)),
+		writeBody: func(writer io.Writer) error { return c.Reports.WriteExport(ctx, dates, writer) },
+	}, nil
 }
 
-// exportResponse streams a workbook. The generated response type needs a reader, and an export is written.
+// exportResponse replaces the generated response type, which takes its body as an io.Reader.
 type exportResponse struct {
-	export *report.Export
+	fileName  string
+	writeBody func(writer io.Writer) error
 }
 
-func (r exportResponse) VisitDownloadExportResponse(writer http.ResponseWriter) (err error) {
-	defer func() { err = errors.Join(err, r.export.Close()) }()
+func (r exportResponse) VisitDownloadExportResponse(writer http.ResponseWriter) error {
 	header := writer.Header()
 	header.Set("Content-Type", "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet")
-	header.Set("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": r.export.FileName}))
-	return r.export.Write(writer)
+	header.Set("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": r.fileName}))
+	return r.writeBody(writer)
 }

@@ -10,21 +10,21 @@ import (
 
 // Code lengths, in base32 characters of 5 bits each.
 const (
-	TokenLength        = 16
+	tokenLength        = 16
 	ShortCodeLength    = 8
-	ReferralCodeLength = 6
+	referralCodeLength = 6
 )
 
 const qrPayloadPrefix = "MLQ1:"
 
 // NewToken returns the secret that a label's QR code carries.
-func NewToken() string { return rand.Text()[:TokenLength] }
+func NewToken() string { return rand.Text()[:tokenLength] }
 
 // NewShortCode returns the code that is printed under a label's QR code.
 func NewShortCode() string { return rand.Text()[:ShortCodeLength] }
 
 // NewReferralCode returns the code that a mechanic shares with other mechanics.
-func NewReferralCode() string { return rand.Text()[:ReferralCodeLength] }
+func NewReferralCode() string { return rand.Text()[:referralCodeLength] }
 
 // Normalize converts a typed code to its stored form. It ignores case, spaces and dashes, and reads
 // 0, 1 and 8, which are not in the alphabet, as O, I and B. Other characters are kept and match no code.

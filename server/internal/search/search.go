@@ -34,7 +34,8 @@ func MatchWords(searchQuery string) clause.Expr {
 func MatchReference(db *gorm.DB, column, table, searchQuery string) (clause.Expr, error) {
 	condition := MatchWords(searchQuery)
 	var ids []uuid.UUID
-	if err := db.Table(table).Where(condition).Limit(maxResolvedIDCount+1).Pluck("id", &ids).Error; err != nil {
+	query := db.Table(table).Select("id").Where(condition).Limit(maxResolvedIDCount + 1)
+	if err := database.FindWithCustomPlan(query, &ids); err != nil {
 		return clause.Expr{}, fmt.Errorf("search %s: %w", table, err)
 	}
 	if len(ids) > maxResolvedIDCount {

@@ -8,10 +8,8 @@ import (
 	"fmt"
 	"io"
 	"net/http"
-	"time"
 
 	"github.com/xuri/excelize/v2"
-	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"pinion/internal/api"
@@ -25,53 +23,31 @@ const (
 	maxConcurrentExportCount = 1
 )
 
-// Export is a complete workbook, whose large sheets are in temporary files. The caller must close it.
-type Export struct {
-	FileName  string
-	workbook  *excelize.File
-	semaphore *semaphore.Weighted
-}
-
-// OpenExport builds the workbook that the token of an ExportLink authorises.
-func (s *Service) OpenExport(ctx context.Context, token string) (*Export, error) {
-	dates, err := s.parseExportToken(token)
-	if err != nil {
-		return nil, err
-	}
+// WriteExport streams the .xlsx workbook of dates to destination. It writes nothing until every row is read, so a
+// refusal or a database failure precedes the first byte. Meanwhile, large sheets are held in temporary files.
+func (s *Service) WriteExport(ctx context.Context, dates DateRange, destination io.Writer) (err error) {
 	if err := s.exportSemaphore.Acquire(ctx, 1); err != nil {
-		return nil, fmt.Errorf("wait for a running export: %w", err)
+		return fmt.Errorf("wait for a running export: %w", err)
 	}
+	defer s.exportSemaphore.Release(1)
+	workbook := excelize.NewFile()
+	defer func() { err = errors.Join(err, workbook.Close()) }()
 
-	export := &Export{
-		FileName:  fmt.Sprintf("pinion-%s-to-%s.xlsx", dates.From.Format(time.DateOnly), dates.To.Format(time.DateOnly)),
-		workbook:  excelize.NewFile(),
-		semaphore: s.exportSemaphore,
-	}
 	// One snapshot keeps the sheets consistent with each other while scans continue.
 	snapshot := &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true}
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		return s.fillWorkbook(tx, export.workbook, dates)
+		return s.fillWorkbook(tx, workbook, dates)
 	}, snapshot)
 	if err != nil {
-		return nil, errors.Join(err, export.Close())
+		return err
 	}
-	return export, nil
-}
 
-// Write streams the .xlsx file to destination.
-func (e *Export) Write(destination io.Writer) error {
 	// excelize's default ZIP writer targets a buffer, which would hold the whole file in memory.
-	e.workbook.SetZipWriter(func(io.Writer) excelize.ZipWriter { return zip.NewWriter(destination) })
-	if err := e.workbook.Write(io.Discard); err != nil {
-		return fmt.Errorf("write %s: %w", e.FileName, err)
+	workbook.SetZipWriter(func(io.Writer) excelize.ZipWriter { return zip.NewWriter(destination) })
+	if err := workbook.Write(io.Discard); err != nil {
+		return fmt.Errorf("write workbook: %w", err)
 	}
 	return nil
-}
-
-// Close deletes the temporary files and lets the next export start.
-func (e *Export) Close() error {
-	defer e.semaphore.Release(1)
-	return e.workbook.Close()
 }
 
 func (s *Service) fillWorkbook(tx *gorm.DB, workbook *excelize.File, dates DateRange) error {

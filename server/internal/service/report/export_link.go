@@ -59,7 +59,8 @@ func (s *Service) CreateExportLink(ctx context.Context, dates DateRange) (Export
 	return ExportLink{Token: token, ExpiresAt: expiresAt.Time}, nil
 }
 
-func (s *Service) parseExportToken(token string) (DateRange, error) {
+// ParseExportToken returns the date range that the token of an ExportLink authorises.
+func (s *Service) ParseExportToken(token string) (DateRange, error) {
 	var claims exportClaims
 	getKey := func(*jwt.Token) (any, error) { return s.exportLinkKey, nil }
 	_, err := jwt.ParseWithClaims(token, &claims, getKey,

@@ -2,6 +2,7 @@ package report_test
 
 import (
 	"bytes"
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -13,18 +14,9 @@ import (
 	"pinion/internal/testdb"
 )
 
-func (f fixture) createMarchLink() (report.ExportLink, error) {
-	return f.service.CreateExportLink(f.t.Context(), f.parseDates("2026-03-01", "2026-03-31"))
-}
-
 func (f fixture) exportMarch() *excelize.File {
-	link, err := f.createMarchLink()
-	require.NoError(f.t, err)
-	export, err := f.service.OpenExport(f.t.Context(), link.Token)
-	require.NoError(f.t, err)
 	var content bytes.Buffer
-	require.NoError(f.t, export.Write(&content))
-	require.NoError(f.t, export.Close())
+	require.NoError(f.t, f.service.WriteExport(f.t.Context(), f.parseDates("2026-03-01", "2026-03-31"), &content))
 	workbook, err := excelize.OpenReader(&content)
 	require.NoError(f.t, err)
 	return workbook
@@ -130,28 +122,37 @@ func TestExport_ListsDeletedAccountAnonymously(t *testing.T) {
 	assert.Equal(t, []string{"Deleted account " + mechanic.ID.String()[30:], ""}, nameAndMobile)
 }
 
-func TestCreateExportLink_RejectsRangeAboveRowLimit(t *testing.T) {
+// newFixtureWithTwoScans returns a fixture whose sheets hold maxSheetRowCount rows, and the dates of its scans.
+func newFixtureWithTwoScans(t *testing.T, maxSheetRowCount int) (fixture, report.DateRange) {
 	f := newFixture(t)
-	f.service.SetMaxSheetRowCount(1)
+	f.service.SetMaxSheetRowCount(maxSheetRowCount)
 	mechanic := f.createMechanic()
 	f.earnPoints(mechanic, 10)
 	f.earnPoints(mechanic, 10)
+	return f, f.parseDates("2026-03-10", "2026-03-10")
+}
 
-	_, err := f.createMarchLink()
+func TestCreateExportLink_AcceptsRangeAtRowLimit(t *testing.T) {
+	f, dates := newFixtureWithTwoScans(t, 2)
+
+	_, err := f.service.CreateExportLink(t.Context(), dates)
+
+	assert.NoError(t, err)
+}
+
+func TestCreateExportLink_RejectsRangeAboveRowLimit(t *testing.T) {
+	f, dates := newFixtureWithTwoScans(t, 1)
+
+	_, err := f.service.CreateExportLink(t.Context(), dates)
 
 	testdb.RequireRefusal(t, err, api.ErrorCodeExportTooLarge)
 }
 
-func TestOpenExport_RejectsRangeThatOutgrewRowLimit(t *testing.T) {
-	f := newFixture(t)
-	f.service.SetMaxSheetRowCount(1)
-	mechanic := f.createMechanic()
-	f.earnPoints(mechanic, 10)
-	link, err := f.createMarchLink()
+func TestDownloadExport_RejectsRangeThatGrewAboveRowLimit(t *testing.T) {
+	f, dates := newFixtureWithTwoScans(t, 2)
+	link, err := f.service.CreateExportLink(t.Context(), dates)
 	require.NoError(t, err)
-	f.earnPoints(mechanic, 10)
+	f.earnPoints(f.createMechanic(), 10)
 
-	_, err = f.service.OpenExport(t.Context(), link.Token)
-
-	testdb.RequireRefusal(t, err, api.ErrorCodeExportTooLarge)
+	f.NewClient().Get("/exports/"+link.Token).RequireError(http.StatusBadRequest, api.ErrorCodeExportTooLarge)
 }

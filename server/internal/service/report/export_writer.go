@@ -12,7 +12,9 @@ import (
 )
 
 // writeSheet copies the rows of sheet's query to workbook one at a time, with timestamps in location.
-func writeSheet(tx *gorm.DB, workbook *excelize.File, sheet sheet, period interval, location *time.Location) (err error) {
+func writeSheet(
+	tx *gorm.DB, workbook *excelize.File, sheet sheet, period interval, location *time.Location,
+) (err error) {
 	stream, err := startSheet(workbook, sheet)
 	if err != nil {
 		return fmt.Errorf("write header: %w", err)
