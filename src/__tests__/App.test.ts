@@ -96,7 +96,7 @@ describe('offline', () => {
     });
 
     it('removes the banner when the connection returns', async () => {
-        const app = await renderApp({ isOnline: false });
+        const app = await renderApp({ isSignedIn: false, isOnline: false });
         await screen.findByText('Offline');
 
         await app.setOnline(true);

@@ -10,7 +10,7 @@ import { Text } from './Text';
 
 const AGE_UPDATE_INTERVAL_MS = 30_000;
 
-/** `dataUpdatedAt` is the query's timestamp in milliseconds; 0 or undefined means that no data is shown. */
+/** `dataUpdatedAt` is the query's timestamp in milliseconds. A screen without a query omits it. */
 export function OfflineBanner({ dataUpdatedAt }: { dataUpdatedAt?: number }) {
     const { t } = useTranslation();
     const { colors } = useTheme();

@@ -24,12 +24,14 @@ export function ScreenFrame({ hasGradientHeader = false, dataUpdatedAt, footer, 
     const insets = useSafeAreaInsets();
     const isOffline = useIsOffline();
     const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+    // A query that never loaded has timestamp 0, and its error state already names the cause.
+    const hasBanner = isOffline && dataUpdatedAt !== 0;
 
     return (
         <View style={[styles.frame, { backgroundColor: colors.background }]}>
             <FocusedStatusBar isOnDark={hasGradientHeader || isDark} />
             <View style={[{ height: insets.top }, hasGradientHeader && { backgroundColor: colors.headerTop }]} />
-            {isOffline && <OfflineBanner dataUpdatedAt={dataUpdatedAt} />}
+            {hasBanner && <OfflineBanner dataUpdatedAt={dataUpdatedAt} />}
             <BottomInsetContext value={hasTabBar || footer ? 0 : insets.bottom}>
                 <View style={styles.frame}>{children}</View>
             </BottomInsetContext>

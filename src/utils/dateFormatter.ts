@@ -20,13 +20,18 @@ function getDateTimeFormat(locale: string, options: Intl.DateTimeFormatOptions):
     return format;
 }
 
+/** Keeps a date or an age on one line when the text around it wraps. */
+function preventLineBreaks(text: string): string {
+    return text.replace(/ /g, '\u00A0');
+}
+
 /** An undefined `timeZone` selects the phone's. */
 export function createDateFormatter(language: Language, timeZone: string | undefined) {
     const t = i18n.getFixedT(language);
     const { locale } = languages[language];
 
     function formatTimestamp(timestamp: Timestamp, options: Intl.DateTimeFormatOptions): string {
-        return getDateTimeFormat(locale, { timeZone, ...options }).format(new Date(timestamp));
+        return preventLineBreaks(getDateTimeFormat(locale, { timeZone, ...options }).format(new Date(timestamp)));
     }
 
     function toLocalDate(timestamp: Timestamp): LocalDate {
@@ -82,12 +87,12 @@ export function createDateFormatter(language: Language, timeZone: string | undef
         const hourCount = Math.floor(minuteCount / MINUTES_PER_HOUR);
         const dayCount = Math.floor(hourCount / HOURS_PER_DAY);
         if (dayCount > 0) {
-            return t('time.daysAgo', { count: dayCount });
+            return preventLineBreaks(t('time.daysAgo', { count: dayCount }));
         }
         if (hourCount > 0) {
-            return t('time.hoursAgo', { count: hourCount });
+            return preventLineBreaks(t('time.hoursAgo', { count: hourCount }));
         }
-        return minuteCount > 0 ? t('time.minutesAgo', { count: minuteCount }) : t('time.justNow');
+        return preventLineBreaks(minuteCount > 0 ? t('time.minutesAgo', { count: minuteCount }) : t('time.justNow'));
     }
 
     return {

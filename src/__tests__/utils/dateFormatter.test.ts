@@ -2,6 +2,10 @@ import { createDateFormatter } from '../../utils/dateFormatter';
 
 const formatter = createDateFormatter('en', 'Asia/Kolkata');
 
+function normalizeSpaces(text) {
+    return text.replace(/\s/g, ' ');
+}
+
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:30:00+05:30') }));
 afterEach(() => jest.useRealTimers());
 
@@ -10,15 +14,17 @@ it.each([
     ['2027-01-07T23:50:00+05:30', 'Yesterday'],
     ['2027-01-06T12:00:00+05:30', 'Wed, 6 Jan']
 ])('names the day of %s in the distributor’s time zone', (timestamp, expected) => {
-    expect(formatter.formatDay(timestamp)).toBe(expected);
+    expect(normalizeSpaces(formatter.formatDay(timestamp))).toBe(expected);
 });
 
 it('adds the year to a date of another year', () => {
-    expect(formatter.formatDate('2026-12-31T23:50:00+05:30')).toBe('31 Dec 2026');
+    expect(normalizeSpaces(formatter.formatDate('2026-12-31T23:50:00+05:30'))).toBe('31 Dec 2026');
 });
 
 it('formats a local date without shifting it in a zone behind UTC', () => {
-    expect(createDateFormatter('en', 'America/Los_Angeles').formatLocalDate('2027-01-05')).toBe('5 Jan');
+    expect(normalizeSpaces(createDateFormatter('en', 'America/Los_Angeles').formatLocalDate('2027-01-05'))).toBe(
+        '5 Jan'
+    );
 });
 
 it('rounds an upcoming time up to the minute', () => {
@@ -35,9 +41,15 @@ it.each([
     ['2027-01-08T08:00:00+05:30', '1 hour ago'],
     ['2027-01-06T08:00:00+05:30', '2 days ago']
 ])('formats the age of %s', (timestamp, expected) => {
-    expect(formatter.formatAge(timestamp)).toBe(expected);
+    expect(normalizeSpaces(formatter.formatAge(timestamp))).toBe(expected);
 });
 
 it('formats dates in Hindi', () => {
-    expect(createDateFormatter('hi', 'Asia/Kolkata').formatLocalDate('2027-01-05', { month: 'long' })).toBe('5 जनवरी');
+    expect(
+        normalizeSpaces(createDateFormatter('hi', 'Asia/Kolkata').formatLocalDate('2027-01-05', { month: 'long' }))
+    ).toBe('5 जनवरी');
+});
+
+it('puts no breaking space inside a date', () => {
+    expect(formatter.formatDate('2026-12-21T12:00:00+05:30')).not.toContain(' ');
 });
