@@ -24,7 +24,7 @@ func (s *Service) DeleteAccount(ctx context.Context, caller model.User, attempt 
 			return err
 		}
 		outbox.PublishTokenRevocation(caller.ID)
-		outbox.PublishToAdmin(api.TopicMechanics)
+		outbox.PublishToAdmin(api.TopicMechanics, api.TopicClaims, api.TopicFraudAlerts)
 		return s.erasePersonalData(tx, caller.ID)
 	})
 	return err
@@ -47,8 +47,12 @@ func (s *Service) erasePersonalData(tx *gorm.DB, userID uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	if err := tx.Model(&model.Claim{}).Where("user_id = ?", userID).Update("upi_id", nil).Error; err != nil {
-		return fmt.Errorf("erase claim destinations of user %s: %w", userID, err)
+	if err := tx.Exec("UPDATE claims SET upi_id = NULL, note = NULL WHERE user_id = ?", userID).Error; err != nil {
+		return fmt.Errorf("erase claim destinations and notes of user %s: %w", userID, err)
+	}
+	// A foreign QR code is often the payment code of the mechanic's own shop.
+	if err := tx.Exec("UPDATE fraud_alerts SET payload = NULL WHERE user_id = ?", userID).Error; err != nil {
+		return fmt.Errorf("erase fraud alert payloads of user %s: %w", userID, err)
 	}
 	if err := tx.Delete(&model.Notification{}, "user_id = ?", userID).Error; err != nil {
 		return fmt.Errorf("delete notifications of user %s: %w", userID, err)

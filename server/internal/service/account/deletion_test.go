@@ -44,7 +44,12 @@ func TestDeleteAccount_LeavesPersonalValuesInNoTable(t *testing.T) {
 	mechanic = f.saveUPIID(mechanic, "ravi@examplebank")
 	claim := buildOpenClaim(mechanic)
 	claim.Status, claim.SettledAt, claim.UPIID = model.ClaimPaid, new(f.now()), mechanic.UPIID
+	claim.Note = new("Paid to " + input.Name)
 	require.NoError(t, f.db.Create(claim).Error)
+	require.NoError(t, f.db.Exec(`
+		INSERT INTO fraud_alerts (id, user_id, type, status, payload, occurrence_count, created_at, last_occurred_at)
+		VALUES (?, ?, 'unknown_code', 'open', ?, 1, now(), now())`,
+		model.NewID(), mechanic.ID, "upi://pay?pa="+*mechanic.UPIID).Error)
 	dumpBefore := f.dumpTables()
 
 	f.deleteMechanic(mechanic)

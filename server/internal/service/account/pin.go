@@ -91,6 +91,7 @@ func (s *Service) resetPIN(tx *gorm.DB, outbox *notification.Outbox, user model.
 
 func (s *Service) replacePIN(tx *gorm.DB, outbox *notification.Outbox, userID uuid.UUID, pinHash string) error {
 	outbox.PublishTokenRevocation(userID)
+	outbox.PublishToAdmin(api.TopicClaims)
 	return updateUser(tx, userID, map[string]any{
 		"pin_hash":       pinHash,
 		"pin_changed_at": s.now(),
