@@ -75,10 +75,15 @@ function formatBody({ type, parameters }: Notification, t: TFunction): string {
     const { mechanicName, fraudAlertType, points = 0 } = parameters;
     const values = {
         name: formatMechanicName(mechanicName, t),
-        points: t('common.points', { count: Math.abs(points) }),
-        alertType: fraudAlertType ? t(`fraudAlerts.type.${fraudAlertType}`) : ''
+        points: t('common.points', { count: Math.abs(points) })
     };
-    return t(points < 0 ? 'notifications.type.points_adjusted.debitBody' : `notifications.type.${type}.body`, values);
+    if (fraudAlertType) {
+        return t(`notifications.alertBody.${fraudAlertType}`, values);
+    }
+    if (type === 'points_adjusted' && points < 0) {
+        return t('notifications.type.points_adjusted.debitBody', values);
+    }
+    return t(`notifications.type.${type}.body`, values);
 }
 
 const styles = StyleSheet.create({

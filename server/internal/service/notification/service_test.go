@@ -99,8 +99,9 @@ func TestRunTransaction_PushesInLanguageOfRecipient(t *testing.T) {
 
 	commitOutbox(t, service, func(outbox *notification.Outbox) { outbox.NotifyRegistrationSubmitted(mechanic) })
 
-	expected := pushtest.Message{UserID: admin.ID, Title: "नया रजिस्ट्रेशन", Body: "Ravi Kumar को आपकी मंज़ूरी का इंतज़ार है।"}
-	assert.Equal(t, expected, recorder.WaitForMessage(t, admin.ID))
+	message := recorder.WaitForMessage(t, admin.ID)
+	assert.Equal(t, "नया रजिस्ट्रेशन", message.Title)
+	assert.Equal(t, "Ravi Kumar को आपकी मंज़ूरी का इंतज़ार है।", message.Body)
 }
 
 func TestRunTransaction_SendsRejectedRegistrationByPushOnly(t *testing.T) {
