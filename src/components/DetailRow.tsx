@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.sm
     },
     label: { maxWidth: '60%' },
-    value: { flex: 1 }
+    value: { flex: 1, minWidth: 0 }
 });
