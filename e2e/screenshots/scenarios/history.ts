@@ -1,6 +1,7 @@
 import { claimHistory, scanHistory } from '../../../dev/api/fixtures/ledger';
-import { neverRespond, replyWithError, replyWithPages } from '../../../dev/api/replies';
-import type { AppDriver } from '../appDriver';
+import { neverRespond, replyWithError } from '../../../dev/api/replies';
+import type { HistoryItem, HistoryType } from '../../../src/services/schema.gen';
+import { pressInOrder } from '../pressInOrder';
 import type { Scenario } from '../scenario';
 
 const [scan, , referral, adjustment] = scanHistory;
@@ -15,13 +16,11 @@ const largeValueItems = [
     { ...referral, referredName: 'Venkata Subrahmanyam Reddy' }
 ];
 
-function openHistory(app: AppDriver) {
-    return app.press('tabs.history');
-}
+const openHistory = pressInOrder('tabs.history');
+const openClaims = pressInOrder('tabs.history', 'history.types.claims');
 
-async function openClaims(app: AppDriver) {
-    await openHistory(app);
-    await app.press('history.types.claims');
+function createHistoryReplies(type: HistoryType, items: HistoryItem[]): Scenario['replies'] {
+    return { 'GET /history': ({ query }) => ({ items: query.type === type ? items : [], nextCursor: null }) };
 }
 
 export const scenarios: Scenario[] = [
@@ -30,13 +29,13 @@ export const scenarios: Scenario[] = [
     {
         name: 'settled-claims',
         account: 'active',
-        replies: { 'GET /history': replyWithPages(claimHistory.slice(2)) },
+        replies: createHistoryReplies('claims', claimHistory.slice(2)),
         run: openClaims
     },
     {
         name: 'large-values',
         account: 'active',
-        replies: { 'GET /history': replyWithPages(largeValueItems) },
+        replies: createHistoryReplies('scans', largeValueItems),
         run: openHistory
     },
     { name: 'no-scans', account: 'new', run: openHistory },

@@ -2,7 +2,7 @@ import { mechanicUser } from '../../../dev/api/fixtures/accounts';
 import { createId } from '../../../dev/api/fixtures/values';
 import { loseResponse, neverRespond } from '../../../dev/api/replies';
 import type { Reply } from '../../../dev/api/routes';
-import type { AppDriver } from '../appDriver';
+import { pressInOrder } from '../pressInOrder';
 import type { Scenario } from '../scenario';
 
 const ENTRY_GROUP = 20;
@@ -16,9 +16,7 @@ const largeValueEntries = Array.from({ length: 50 }, (_, index) => ({
 }));
 const ownEntry = { rank: 1, userId: mechanicUser.id, name: mechanicUser.name, points: 21_050 };
 
-function openLeaderboard(app: AppDriver) {
-    return app.press('tabs.leaderboard');
-}
+const openLeaderboard = pressInOrder('tabs.leaderboard');
 
 function createScenario(name: string, reply: Reply<'GET /leaderboard'>): Scenario {
     return {
@@ -32,14 +30,7 @@ function createScenario(name: string, reply: Reply<'GET /leaderboard'>): Scenari
 
 export const scenarios: Scenario[] = [
     { name: 'this-month', account: 'active', run: openLeaderboard },
-    {
-        name: 'all-time',
-        account: 'active',
-        async run(app) {
-            await openLeaderboard(app);
-            await app.press('leaderboard.periods.all');
-        }
-    },
+    { name: 'all-time', account: 'active', run: pressInOrder('tabs.leaderboard', 'leaderboard.periods.all') },
     { name: 'unranked', account: 'new', run: openLeaderboard },
     { name: 'offline', account: 'active', run: (app) => openLeaderboard(app).then(app.goOffline) },
     createScenario('pinned-large-values', {

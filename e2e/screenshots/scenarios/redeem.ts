@@ -1,7 +1,7 @@
 import { distributor, mechanicUser } from '../../../dev/api/fixtures/accounts';
 import { openClaim, wallet } from '../../../dev/api/fixtures/ledger';
 import { loseResponse, neverRespond, replyWithError } from '../../../dev/api/replies';
-import type { AppDriver } from '../appDriver';
+import { pressInOrder } from '../pressInOrder';
 import type { Scenario } from '../scenario';
 
 const largeValueReplies: Scenario['replies'] = {
@@ -10,40 +10,26 @@ const largeValueReplies: Scenario['replies'] = {
     'GET /distributor': { ...distributor, minRedeem: 100_000, paisePerPoint: 25 }
 };
 
-function openRedeem(app: AppDriver) {
-    return app.press('home.redeem');
-}
-
-async function enterAmount(app: AppDriver, amount = '1000') {
-    await openRedeem(app);
-    await app.fill('redeem.amount', amount);
-}
-
-async function openConfirmation(app: AppDriver, amount?: string) {
-    await enterAmount(app, amount);
-    await app.press('redeem.submit');
-}
-
-async function sendClaim(app: AppDriver) {
-    await openConfirmation(app);
-    await app.press('redeem.confirm');
-}
+const openRedeem = pressInOrder('home.redeem');
+const openConfirmation = pressInOrder('home.redeem', 'redeem.submit');
+const sendClaim = pressInOrder('home.redeem', 'redeem.submit', 'redeem.confirm');
 
 export const scenarios: Scenario[] = [
-    { name: 'form', account: 'active', run: enterAmount },
+    { name: 'form', account: 'active', run: pressInOrder('home.redeem', /1,000/) },
     { name: 'form-without-upi', account: 'active', usesFixtures: true, run: openRedeem },
     {
         name: 'form-large-values',
         account: 'active',
         usesFixtures: true,
         replies: largeValueReplies,
-        run: (app) => enterAmount(app, '12345678')
+        run: pressInOrder('home.redeem', 'redeem.all')
     },
     {
         name: 'invalid-amount',
         account: 'active',
         async run(app) {
-            await enterAmount(app, '250');
+            await openRedeem(app);
+            await app.fill('redeem.amount', '250');
             await app.press('redeem.title');
         }
     },
@@ -53,7 +39,7 @@ export const scenarios: Scenario[] = [
         account: 'active',
         usesFixtures: true,
         replies: largeValueReplies,
-        run: (app) => openConfirmation(app, '12345678')
+        run: pressInOrder('home.redeem', 'redeem.all', 'redeem.submit')
     },
     { name: 'sent', account: 'active', replies: { 'POST /claims': openClaim }, run: sendClaim },
     { name: 'unconfirmed', account: 'active', replies: { 'POST /claims': loseResponse }, run: sendClaim },

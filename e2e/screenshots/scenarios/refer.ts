@@ -1,10 +1,9 @@
 import { loseResponse, neverRespond } from '../../../dev/api/replies';
 import type { AppDriver } from '../appDriver';
+import { pressInOrder } from '../pressInOrder';
 import type { Scenario } from '../scenario';
 
-function openRefer(app: AppDriver) {
-    return app.press('home.refer');
-}
+const openRefer = pressInOrder('home.refer');
 
 async function openReferAt(app: AppDriver, textKey: string) {
     await openRefer(app);

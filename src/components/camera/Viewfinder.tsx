@@ -6,8 +6,8 @@ import { spacing } from '../../constants/theme';
 import { useIsOffline } from '../../contexts/ApiContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { StatusPill } from '../StatusPill';
 import { Text } from '../Text';
+import { OfflinePill } from './OfflinePill';
 
 const windowSizes = { square: { width: 256, height: 256 }, wide: { width: 300, height: 172 } };
 const STROKE_WIDTH = 5;
@@ -57,7 +57,7 @@ export function Viewfinder({ shape, hint, isChecking }: ViewfinderProps) {
                         {isChecking ? t('camera.checking') : hint}
                     </Text>
                 </View>
-                {isOffline && <StatusPill label={t('common.offline')} tone="warning" icon="cloud-offline-outline" />}
+                {isOffline && <OfflinePill />}
             </View>
         </View>
     );

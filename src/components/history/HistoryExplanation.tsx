@@ -5,7 +5,6 @@ import { radii, spacing } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { HistoryItem } from '../../services/schema.gen';
-import { joinDetails } from '../../utils/formatters';
 import { Text } from '../Text';
 
 /** What became of a claim, or who made an adjustment, with the distributor's full note or reason. */
@@ -24,9 +23,10 @@ export function HistoryExplanation({ item }: { item: HistoryItem }) {
             return upiId ? t('history.awaitingUpiPayment', { upiId }) : t('history.awaitingCollection');
         }
         const date = formatDate(settledAt);
-        return status === 'paid'
-            ? joinDetails(t('history.paidOn', { date }), upiId)
-            : t('history.returnedOn', { date });
+        if (status === 'rejected') {
+            return t('history.returnedOn', { date });
+        }
+        return upiId ? t('history.paidToUpiOn', { date, upiId }) : t('history.paidOn', { date });
     }
 
     if (type !== 'claim' && type !== 'adjustment') {

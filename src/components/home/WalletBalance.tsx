@@ -42,8 +42,8 @@ export function WalletBalance({ query: { data: wallet, error }, paisePerPoint }:
     const details = joinDetails(
         paisePerPoint !== undefined &&
             balance > 0 &&
-            t('redeem.worth', { amount: formatRupees(balance * paisePerPoint) }),
-        openClaimPoints > 0 && t('home.heldPoints', { points: openClaimPoints })
+            t('home.worth', { amount: formatRupees(balance * paisePerPoint) }),
+        openClaimPoints > 0 && t('home.heldPoints', { points: t('common.points', { count: openClaimPoints }) })
     );
 
     return (

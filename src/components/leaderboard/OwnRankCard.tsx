@@ -9,11 +9,10 @@ import { LeaderboardRow } from './LeaderboardRow';
 interface OwnRankCardProps {
     user: User;
     entry: LeaderboardEntry | null;
-    /** Overlaps the bottom edge of the scrolling list above it. */
-    isPinned?: boolean;
 }
 
-export function OwnRankCard({ user, entry, isPinned }: OwnRankCardProps) {
+/** Pinned over the bottom edge of the scrolling list, so that the own rank is visible at any position. */
+export function OwnRankCard({ user, entry }: OwnRankCardProps) {
     const { t } = useTranslation();
     const { colors } = useTheme();
     const colorStyle = { backgroundColor: colors.warningTint, borderColor: colors.accent };
@@ -28,13 +27,19 @@ export function OwnRankCard({ user, entry, isPinned }: OwnRankCardProps) {
     }
 
     return (
-        <View style={[styles.card, colorStyle, isPinned && [styles.pinned, shadows.large]]}>
+        <View style={[styles.card, shadows.large, colorStyle]}>
             <LeaderboardRow name={user.name} rank={entry?.rank} points={entry?.points} subtitle={getSubtitle()} isOwn />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    card: { paddingHorizontal: spacing.lg, borderRadius: radii.card, borderWidth: 1 },
-    pinned: { marginHorizontal: spacing.gutter, marginTop: -spacing.md, marginBottom: spacing.sm }
+    card: {
+        paddingHorizontal: spacing.lg,
+        borderRadius: radii.card,
+        borderWidth: 1,
+        marginHorizontal: spacing.gutter,
+        marginTop: -spacing.md,
+        marginBottom: spacing.sm
+    }
 });

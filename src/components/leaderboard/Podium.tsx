@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { LeaderboardEntry } from '../../services/schema.gen';
-import { formatNumber, joinDetails } from '../../utils/formatters';
+import { formatNumber, getInitials, joinDetails } from '../../utils/formatters';
 import { Avatar } from '../Avatar';
 import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
@@ -54,28 +54,7 @@ export function Podium({ entries, currentUserId }: PodiumProps) {
                         )}
                         {entry && <Avatar name={entry.name} size={AVATAR_SIZE} fill={medal} />}
                         <View style={styles.caption}>
-                            {entry && (
-                                <>
-                                    <Text
-                                        variant="label"
-                                        color="onHeader"
-                                        align="center"
-                                        numberOfLines={2}
-                                        maxFontSizeMultiplier={1.3}
-                                    >
-                                        {entry.userId === currentUserId ? t('leaderboard.you') : entry.name}
-                                    </Text>
-                                    <Text
-                                        variant="detail"
-                                        color="onHeaderMuted"
-                                        align="center"
-                                        isTabular
-                                        maxFontSizeMultiplier={1.3}
-                                    >
-                                        {formatNumber(entry.points)}
-                                    </Text>
-                                </>
-                            )}
+                            {entry && <PodiumCaption entry={entry} isOwn={entry.userId === currentUserId} />}
                         </View>
                         <View style={[styles.base, { height, backgroundColor: colors.headerOverlay }]}>
                             <Text variant="figure" color={medal} align="center" allowFontScaling={false}>
@@ -87,6 +66,27 @@ export function Podium({ entries, currentUserId }: PodiumProps) {
             })}
         </View>
     );
+}
+
+function PodiumCaption({ entry: { name, points }, isOwn }: { entry: LeaderboardEntry; isOwn: boolean }) {
+    const { t } = useTranslation();
+    return (
+        <>
+            <Text variant="label" color="onHeader" align="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {isOwn ? t('leaderboard.you') : abbreviateName(name)}
+            </Text>
+            <Text variant="detail" color="onHeaderMuted" align="center" isTabular maxFontSizeMultiplier={1.3}>
+                {formatNumber(points)}
+            </Text>
+        </>
+    );
+}
+
+/** "Anil Kadam" becomes "Anil K.": a second line would lift the avatar above that of a better rank. */
+function abbreviateName(name: string): string {
+    const [firstWord, ...laterWords] = name.split(/\s+/);
+    const lastWord = laterWords.at(-1);
+    return lastWord ? `${firstWord} ${getInitials(lastWord)}.` : name;
 }
 
 const styles = StyleSheet.create({

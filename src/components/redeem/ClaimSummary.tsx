@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { formatNumber, formatRupees, formatSignedNumber } from '../../utils/formatters';
+import { formatNumber, formatSignedNumber } from '../../utils/formatters';
 import { DetailRow } from '../DetailRow';
 import { Icon } from '../Icon';
 import { RowGroup } from '../RowGroup';
@@ -14,20 +14,13 @@ interface ClaimSummaryProps {
     balance: number;
     /** Undefined while the amount is invalid. */
     points: number | undefined;
-    paisePerPoint: number | undefined;
 }
 
-export function ClaimSummary({ balance, points, paisePerPoint }: ClaimSummaryProps) {
+export function ClaimSummary({ balance, points }: ClaimSummaryProps) {
     const { t } = useTranslation();
     return (
         <>
             <RowGroup>
-                {paisePerPoint ? (
-                    <DetailRow
-                        label={t('redeem.youReceive')}
-                        value={points ? formatRupees(points * paisePerPoint) : NO_VALUE}
-                    />
-                ) : null}
                 <DetailRow label={t('home.balance')} value={formatNumber(balance)} />
                 <DetailRow label={t('redeem.thisClaim')} value={points ? formatSignedNumber(-points) : NO_VALUE} />
                 <DetailRow

@@ -2,21 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { formatRupees } from '../../utils/formatters';
 import { IconCircle } from '../IconCircle';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
 import { Text } from '../Text';
 
-export function DestinationRow() {
+/** `amountPaise` is undefined when points have no rupee value, or the amount is invalid. */
+export function DestinationRow({ amountPaise }: { amountPaise: number | undefined }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { upiId } = useCurrentUser();
+    const titleKey = upiId ? 'redeem.payToUpi' : 'redeem.collectInPerson';
 
     return (
         <RowGroup>
             <ListRow
                 leading={<IconCircle icon={upiId ? 'wallet-outline' : 'storefront-outline'} />}
-                title={t(upiId ? 'redeem.payToUpi' : 'redeem.collectInPerson')}
+                title={amountPaise ? t(`${titleKey}WithAmount`, { amount: formatRupees(amountPaise) }) : t(titleKey)}
                 subtitle={upiId ?? t('redeem.fromDistributor')}
                 trailing={
                     <Text variant="label" color="primary">

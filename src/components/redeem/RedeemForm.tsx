@@ -70,8 +70,8 @@ export function RedeemForm({
                     onSelect={(points) => form.setValue('points', formatNumber(points), { shouldValidate: true })}
                 />
             </Card>
-            <DestinationRow />
-            <ClaimSummary balance={balance} points={validPoints} paisePerPoint={paisePerPoint} />
+            <DestinationRow amountPaise={validPoints && paisePerPoint && validPoints * paisePerPoint} />
+            <ClaimSummary balance={balance} points={validPoints} />
             <OpenClaimsRow wallet={wallet} onPress={onOpenClaims} />
         </FormScreen>
     );

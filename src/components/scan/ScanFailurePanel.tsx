@@ -7,9 +7,10 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useErrorDescriber } from '../../hooks/useErrorDescriber';
-import { ApiError } from '../../services/apiError';
+import { ApiError, hasErrorCode } from '../../services/apiError';
 import { Button } from '../Button';
 import { CallDistributorButton } from '../CallDistributorButton';
+import { OfflinePill } from '../camera/OfflinePill';
 import { IconCircle } from '../IconCircle';
 import { SheetPanel } from '../SheetPanel';
 import { Text } from '../Text';
@@ -63,6 +64,7 @@ export function ScanFailurePanel({ failure, onRetry, onScanAnother }: ScanFailur
                 <Text color="textMuted" align="center">
                     {message}
                 </Text>
+                {kind === 'unconfirmed' && hasErrorCode(failure.error, 'offline') && <OfflinePill />}
             </View>
         </SheetPanel>
     );

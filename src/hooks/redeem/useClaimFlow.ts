@@ -6,6 +6,7 @@ import type { Claim } from '../../services/schema.gen';
 import { createClaim } from '../../services/wallet.service';
 import { playHaptic } from '../../utils/haptics';
 import { useIdempotencyKeys } from '../useIdempotencyKeys';
+import { usePendingWriteGuard } from '../wallet/usePendingWriteGuard';
 
 /** The steps after `editing` hold their own figures: the wallet may refresh to the lower balance at any moment. */
 type ClaimStep =
@@ -24,6 +25,7 @@ export function useClaimFlow() {
         // A refusal can mean that the account was suspended or the minimum was raised.
         meta: { invalidates: ['wallet', 'history', 'me', 'distributor'] }
     });
+    usePendingWriteGuard(claimMutation.isPending);
 
     async function submitClaim(points: number) {
         try {

@@ -5,6 +5,7 @@ import type { ScanRequest, ScanResult } from '../../services/schema.gen';
 import { playHaptic } from '../../utils/haptics';
 import { parseQrPayload } from '../../utils/labelCode';
 import { useCodeScanner } from '../camera/useCodeScanner';
+import { usePendingWriteGuard } from '../wallet/usePendingWriteGuard';
 import { useScanMutation } from './useScanMutation';
 
 export interface ScanFailure {
@@ -15,6 +16,7 @@ export interface ScanFailure {
 /** The state of the Scan screen, from a camera frame or a typed code to its result. */
 export function useScanFlow() {
     const scanMutation = useScanMutation();
+    usePendingWriteGuard(scanMutation.isPending);
     // Kept apart from the mutation's state, which a retry resets: the failure stays visible during its retry.
     const [outcome, setOutcome] = useState<{ result?: ScanResult; failure?: ScanFailure }>({});
     const [isTyping, setIsTyping] = useState(false);
@@ -32,7 +34,7 @@ export function useScanFlow() {
             setOutcome({ result: await scanMutation.mutateAsync(request) });
             playHaptic('success');
         } catch (error) {
-            if (request.shortCode && isTyping && hasErrorCode(error, 'unknown')) {
+            if (isTyping && hasErrorCode(error, 'unknown')) {
                 throw error;
             }
             setOutcome({ failure: { request, error } });

@@ -14,5 +14,6 @@ export const history = {
     awaitingUpiPayment: 'To be paid to {{upiId}}',
     awaitingCollection: 'To be collected from the distributor',
     paidOn: 'Paid on {{date}}',
+    paidToUpiOn: 'Paid on {{date}} to {{upiId}}',
     returnedOn: 'Points returned on {{date}}'
 } as const;

@@ -4,7 +4,8 @@ export const home = {
     balanceUnavailable: 'Not loaded yet',
     pointsUnit_one: 'point',
     pointsUnit_other: 'points',
-    heldPoints: '{{points, number}} more in open claims',
+    worth: 'Worth {{amount}}',
+    heldPoints: '{{points}} in open claims',
     thisMonth: 'This month',
     streak: 'Streak',
     months_one: '{{count}} month',
@@ -15,8 +16,8 @@ export const home = {
     recentActivity: 'Recent activity',
     howToEarn: 'How to earn',
     steps: {
-        find: { title: 'Find the label', detail: 'It’s the QR sticker on the part’s box.' },
-        scan: { title: 'Scan it', detail: 'The points reach your wallet at once.' },
+        find: { title: 'Find the label', detail: 'It’s the QR sticker on the box.' },
+        scan: { title: 'Scan it', detail: 'You get the points at once.' },
         redeem: { title: 'Redeem your points', detail: 'Get paid by UPI or in person.' }
     },
     suspended: {

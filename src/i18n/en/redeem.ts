@@ -6,9 +6,10 @@ export const redeem = {
     amountTooSmall: 'The minimum is {{minRedeem, number}}.',
     amountTooLarge: 'Your wallet has only {{balance, number}}.',
     all: 'All',
-    worth: 'Worth {{amount}}',
     payToUpi: 'Pay to UPI',
+    payToUpiWithAmount: 'Get {{amount}} by UPI',
     collectInPerson: 'Collect in person',
+    collectInPersonWithAmount: 'Collect {{amount}}',
     fromDistributor: 'From your distributor',
     addUpi: 'Add UPI',
     upi: 'UPI',
@@ -45,7 +46,7 @@ export const redeem = {
         unconfirmed: {
             title: 'Not confirmed yet',
             message:
-                'No answer came back, so your claim for {{points}} may or may not have arrived. Retry to find out. It can’t be taken twice.'
+                'No answer came back, so your claim for {{points}} may or may not have arrived. Retry to find out. Your points can’t be taken twice.'
         },
         offline: {
             title: 'You’re offline',

@@ -17,5 +17,6 @@ export const history: Translation<typeof en.history> = {
     awaitingUpiPayment: 'पेमेंट {{upiId}} पर होगा',
     awaitingCollection: 'पेमेंट डिस्ट्रीब्यूटर से लेना है',
     paidOn: '{{date}} को पेमेंट हुआ',
+    paidToUpiOn: '{{date}} को {{upiId}} पर पेमेंट हुआ',
     returnedOn: '{{date}} को पॉइंट वापस मिले'
 };

@@ -23,7 +23,6 @@ export function LeaderboardScreen() {
     const [period, setPeriod] = useState<LeaderboardPeriod>('month');
     const query = useLeaderboardQuery(period);
     const { items: entries = [], currentUserEntry = null } = query.data ?? {};
-    const isUserListed = entries.some((entry) => entry.userId === user.id);
 
     const hero = (
         <>
@@ -42,7 +41,6 @@ export function LeaderboardScreen() {
 
     const ranking = (
         <>
-            {isUserListed && <OwnRankCard user={user} entry={currentUserEntry} />}
             <RowGroup>
                 {entries.slice(PODIUM_SIZE).map((entry) => (
                     <LeaderboardRow
@@ -72,9 +70,7 @@ export function LeaderboardScreen() {
     return (
         <HeroScreen
             hero={hero}
-            footer={
-                entries.length > 0 && !isUserListed && <OwnRankCard user={user} entry={currentUserEntry} isPinned />
-            }
+            footer={entries.length > 0 && <OwnRankCard user={user} entry={currentUserEntry} />}
             dataUpdatedAt={query.dataUpdatedAt}
             onRefresh={query.refetch}
         >

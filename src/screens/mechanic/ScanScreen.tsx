@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +10,6 @@ import { useScanFlow } from '../../hooks/scan/useScanFlow';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { StackScreenProps } from '../../navigation/routes';
 import { hasErrorCode } from '../../services/apiError';
-import { playHaptic } from '../../utils/haptics';
 
 const codeKinds = ['qr'] as const;
 
@@ -20,9 +18,6 @@ export function ScanScreen({ navigation }: StackScreenProps<'Scan'>) {
     const user = useCurrentUser();
     const { result, failure, isChecking, isTyping, handleFrame, submitCode, startTyping, returnToCamera } =
         useScanFlow();
-
-    // Leaving during the request would hide its outcome. The request's timeout bounds the delay.
-    usePreventRemove(isChecking, () => playHaptic('warning'));
 
     if (user.status === 'suspended' || hasErrorCode(failure?.error, 'suspended')) {
         return <SuspendedView screenTitle={t('scan.title')} />;
