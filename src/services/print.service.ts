@@ -35,8 +35,8 @@ export function uploadUnsentProgress(api: ApiClient): Promise<void> {
     });
 }
 
-export async function correctPrintedCount(api: ApiClient, batchId: string, printedCount: number): Promise<void> {
+export async function correctPrintedCount(api: ApiClient, batchId: string, printedCount: number) {
     // Sending the unsent count first means that it cannot undo the correction, and is not lost if the correction fails.
     await uploadUnsentProgress(api);
-    await savePrintProgress(api, batchId, { printedCount, isCorrection: true });
+    return savePrintProgress(api, batchId, { printedCount, isCorrection: true });
 }

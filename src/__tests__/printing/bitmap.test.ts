@@ -1,6 +1,7 @@
 import { createSampleLabel } from '../../../dev/printer/sampleLabels';
 import { createBitmap, setDots, toSvgPath } from '../../printing/bitmap';
-import { createTestRenderer, toDotRows } from './labelImages';
+import { createTestRenderer } from './createTestRenderer';
+import { toDotRows } from './labelImages';
 
 describe('toSvgPath', () => {
     it('covers exactly the black dots of a label', async () => {

@@ -1,7 +1,8 @@
 import { createEscPosDecoder } from '../../../dev/printer/escPosDecoder';
 import { countFullWidthBytes, createSampleLabel } from '../../../dev/printer/sampleLabels';
 import { encodeBitmap, encodeResynchronization } from '../../printing/escPos';
-import { createTestRenderer, listCommands, parsePrintedPaper, toDotRows } from './labelImages';
+import { createTestRenderer } from './createTestRenderer';
+import { listCommands, parsePrintedPaper, toDotRows } from './labelImages';
 
 const LABEL = createSampleLabel(1);
 const WIDEST_LABEL = { ...LABEL, shortCode: 'JWWW-WWWQ', labelIndex: 4888 };

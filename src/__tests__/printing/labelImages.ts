@@ -1,17 +1,10 @@
 import jsQR from 'jsqr';
 import npos from 'npos';
 
-import { loadNodeLabelFont } from '../../../dev/printer/nodeLabelFont';
 import { isDotSet, type Bitmap } from '../../printing/bitmap';
-import { createLabelRenderer } from '../../printing/label/labelRenderer';
-import type { PaperWidthMm } from '../../printing/paper';
 
 /** One string per row, with `#` for a black dot and a space for a white one. */
 type DotRows = string[];
-
-export async function createTestRenderer(name = 'Front brake pad set', paperWidthMm: PaperWidthMm = 58) {
-    return createLabelRenderer(await loadNodeLabelFont(), { name, sku: 'BP-2041' }, paperWidthMm);
-}
 
 function createDotRows(width: number, height: number, isBlack: (x: number, y: number) => boolean): DotRows {
     return Array.from({ length: height }, (_row, y) =>

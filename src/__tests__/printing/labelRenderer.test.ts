@@ -1,6 +1,7 @@
 import { createSampleLabel } from '../../../dev/printer/sampleLabels';
 import { TEST_LABEL } from '../../printing/labelContent';
-import { createTestRenderer, decodeQrCode, toDotRows } from './labelImages';
+import { createTestRenderer } from './createTestRenderer';
+import { decodeQrCode, toDotRows } from './labelImages';
 
 const LABEL = createSampleLabel(7);
 const ONE_LINE_HEIGHT = 424;

@@ -6,7 +6,7 @@ import { areRowsEqual } from '../../printing/bitmap';
 import { encodeBitmap } from '../../printing/escPos';
 import { openPrinterSession } from '../../printing/printerSession';
 import { printRange } from '../../printing/printRange';
-import { createTestRenderer } from './labelImages';
+import { createTestRenderer } from './createTestRenderer';
 
 const PAGE_SIZE = 3;
 

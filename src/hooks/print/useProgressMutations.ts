@@ -31,7 +31,8 @@ export function useCorrectionMutation(batchId: string) {
     return useMutation({
         scope: SCOPE,
         mutationFn: (printedCount: number) => correctPrintedCount(api, batchId, printedCount),
-        // Awaited, unlike `meta.invalidates`: the screen shows the greater count, so the old one must be gone first.
-        onSettled: () => queryClient.invalidateQueries({ queryKey: ['batches'] })
+        // The screen shows the greater of two counts, so the old one must not wait for a refetch that may fail.
+        onSuccess: (batch) => queryClient.setQueryData(['batches', batchId], batch),
+        meta: { invalidates: ['batches'] }
     });
 }

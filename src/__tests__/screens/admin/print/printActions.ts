@@ -45,13 +45,12 @@ export function getLastSentProgress(app) {
 }
 
 export function setServerPrintedCount(app, printedCount) {
-    app.api.setReply('GET /batches/{id}', createPrintReplies({ printedCount })['GET /batches/{id}']);
+    const batch = createPrintReplies({ printedCount })['GET /batches/{id}'];
+    app.api.setReply('GET /batches/{id}', batch);
+    return batch;
 }
 
 /** Makes the in-memory API return whichever count the app sent last. */
 export function echoSentProgress(app) {
-    app.api.setReply('PATCH /batches/{id}', ({ body }) => {
-        setServerPrintedCount(app, body.printedCount);
-        return brakePadBatch;
-    });
+    app.api.setReply('PATCH /batches/{id}', ({ body }) => setServerPrintedCount(app, body.printedCount));
 }

@@ -13,6 +13,7 @@ import {
     getLastSentProgress,
     openPrintScreen,
     renderConnectedPrintScreen,
+    renderPrintScreen,
     setServerPrintedCount
 } from './printActions';
 
@@ -184,6 +185,17 @@ describe('correcting the last good label', () => {
         expect(decodePrintedPayloads(app.printer).slice(4)).toEqual(createPayloads(3, 4, 5, 6, 7, 8, 9, 10));
     });
 
+    it('shows the corrected count when the batch cannot be reloaded', async () => {
+        const app = await renderPrintScreen({ printedCount: 4 });
+        await typeLastGoodLabel('2');
+        echoSentProgress(app);
+        app.api.queueReply('GET /batches/{id}', loseResponse);
+
+        await pressButton('Save');
+
+        expect(await screen.findByText('2 of 10 printed')).toBeOnTheScreen();
+    });
+
     it('keeps the unsent count when the correction fails', async () => {
         await renderWithUnsentProgress();
         await typeLastGoodLabel('2');
@@ -206,8 +218,17 @@ describe('reprinting', () => {
         expect(getLastSentProgress(app)).toBeUndefined();
     });
 
+    it('asks for a printer first when none has been chosen', async () => {
+        await renderPrintScreen({ printedCount: 10 });
+
+        await pressButton(/Reprint labels/);
+        await pressButton(/MPT-II/);
+
+        expect(await screen.findByLabelText('From label')).toBeOnTheScreen();
+    });
+
     it('resumes inside the range after a disconnect and a restart', async () => {
-        const app = await renderConnectedPrintScreen({ printedCount: 10 });
+        const app = await renderConnectedPrintScreen({ printedCount: 8 });
         app.printer.configureAfterLabels(1, { isPoweredOn: false });
         await submitReprint('2', '4');
         await screen.findByText('Stopped');
