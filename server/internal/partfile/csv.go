@@ -17,26 +17,26 @@ var (
 	lineEndReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 )
 
-// parseCSV reads content with the first delimiter that yields a header.
-func parseCSV(content []byte) (Table, error) {
+// readCSVRows reads content with the first delimiter that yields a header.
+func readCSVRows(content []byte) ([]rawRow, error) {
 	decoded, _, err := transform.Bytes(unicode.BOMOverride(unicode.UTF8.NewDecoder()), content)
 	if err != nil {
-		return Table{}, fmt.Errorf("%w: %w", ErrUnreadable, err)
+		return nil, fmt.Errorf("%w: %w", ErrUnreadable, err)
 	}
 	text := lineEndReplacer.Replace(string(decoded))
 	if strings.TrimSpace(text) == "" {
-		return Table{}, ErrEmpty
+		return nil, ErrEmpty
 	}
 
 	for _, delimiter := range csvDelimiters {
-		if table, err := parseRecords(readCSVRecords(text, delimiter)); !errors.Is(err, ErrHeaderMissing) {
-			return table, err
+		if rows, err := extractRows(readCSVRecords(text, delimiter)); !errors.Is(err, ErrHeaderMissing) {
+			return rows, err
 		}
 	}
 	if strings.ContainsRune(text, 0) {
-		return Table{}, ErrUnreadable // A binary file, such as an .xls workbook or a photo.
+		return nil, ErrUnreadable // A binary file, such as an .xls workbook or a photo.
 	}
-	return Table{}, ErrHeaderMissing
+	return nil, ErrHeaderMissing
 }
 
 func readCSVRecords(text string, delimiter rune) iter.Seq2[record, error] {
@@ -61,7 +61,7 @@ func readCSVRecords(text string, delimiter rune) iter.Seq2[record, error] {
 				recordReader.LazyQuotes = true
 				cells, err = recordReader.Read()
 			}
-			if !yield(record{rowNumber: rowNumber, cells: cells, cellCount: len(cells), hasUnbalancedQuote: err != nil}, nil) {
+			if !yield(record{rowNumber: rowNumber, cells: cells, isDelimited: true, hasUnbalancedQuote: err != nil}, nil) {
 				return
 			}
 		}

@@ -4,8 +4,6 @@ import (
 	"slices"
 	"strings"
 	"unicode"
-
-	"pinion/internal/textinput"
 )
 
 // Accepted column titles in normalised form. Each list is in order of preference.
@@ -64,24 +62,7 @@ func findColumn(titles, acceptedTitles []string) int {
 	return missingColumnIndex
 }
 
-// readRow returns the normalised values of source's name, SKU and barcode cells.
-func (h header) readRow(source record) Row {
-	return Row{
-		Number:  source.rowNumber,
-		Name:    textinput.Normalize(source.getCell(h.nameIndex)),
-		SKU:     normalizeIdentifier(source.getCell(h.skuIndex)),
-		Barcode: normalizeBarcode(source.getCell(h.barcodeIndex)),
-	}
-}
-
 // isRepeatedIn reports whether source is the header again, as in a paginated report or two joined files.
 func (h header) isRepeatedIn(source record) bool {
 	return source.getCell(h.nameIndex) == h.getCell(h.nameIndex) && source.getCell(h.skuIndex) == h.getCell(h.skuIndex)
-}
-
-func (r record) getCell(index int) string {
-	if index == missingColumnIndex || index >= len(r.cells) {
-		return ""
-	}
-	return r.cells[index]
 }

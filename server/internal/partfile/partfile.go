@@ -5,10 +5,9 @@ import (
 	"bytes"
 	"errors"
 	"fmt"
-	"iter"
 )
 
-// Size limits of one file. MaxRowCount counts the parts below the header.
+// Size limits of one file. MaxRowCount counts the rows below the header that are not blank.
 const (
 	MaxRowCount          = 50_000
 	MaxUnpackedByteCount = 50 << 20
@@ -39,50 +38,18 @@ type Table struct {
 	RowErrors []RowError
 }
 
-// record is one row of either file format.
-type record struct {
-	rowNumber int
-	cells     []string
-	// cellCount is the number of delimited fields in a CSV row. It is 0 in a workbook, whose cells cannot shift.
-	cellCount          int
-	hasUnbalancedQuote bool
-}
-
 var zipSignature = []byte("PK\x03\x04")
 
 // Parse reads the parts in content. The format is taken from the content, because phones report
 // CSV files under several media types, Excel's among them.
 func Parse(content []byte) (Table, error) {
+	readRows := readCSVRows
 	if bytes.HasPrefix(content, zipSignature) {
-		return parseWorkbook(content)
+		readRows = readWorkbookRows
 	}
-	return parseCSV(content)
-}
-
-// parseRecords finds the header, which is the first record with the name and SKU columns, and reads what follows.
-func parseRecords(records iter.Seq2[record, error]) (Table, error) {
-	var builder *tableBuilder
-	for record, err := range records {
-		if err != nil {
-			return Table{}, fmt.Errorf("%w: %w", ErrUnreadable, err)
-		}
-		if builder != nil {
-			builder.addRecord(record)
-			if builder.rowCount > MaxRowCount {
-				return Table{}, ErrTooManyRows
-			}
-		} else if header, ok := parseHeader(record); ok {
-			builder = newTableBuilder(header)
-		} else if record.rowNumber >= maxHeaderRowNumber {
-			break
-		}
+	rawRows, err := readRows(content)
+	if err != nil {
+		return Table{}, err
 	}
-
-	if builder == nil {
-		return Table{}, ErrHeaderMissing
-	}
-	if builder.rowCount == 0 {
-		return Table{}, ErrEmpty
-	}
-	return builder.table, nil
+	return buildTable(rawRows)
 }

@@ -19,44 +19,40 @@ type RowError struct {
 	Value     string
 }
 
-// tableBuilder validates the records below a header.
-type tableBuilder struct {
-	header      header
-	table       Table
-	rowCount    int
+// buildTable normalises and validates rawRows.
+func buildTable(rawRows []rawRow) (Table, error) {
+	var table Table
+	checker := rowChecker{skuKeys: map[string]bool{}, barcodeKeys: map[string]bool{}}
+	for _, row := range rawRows {
+		if row.syntaxError != "" {
+			table.RowErrors = append(table.RowErrors, RowError{RowNumber: row.Number, Cause: row.syntaxError})
+			continue
+		}
+		row.Name = textinput.Normalize(row.Name)
+		row.SKU = normalizeIdentifier(row.SKU)
+		row.Barcode = normalizeBarcode(row.Barcode)
+		if row.isBlank() || isTotalRow(row.Row) {
+			continue
+		}
+		if rowErrors := checker.checkRow(row.Row); len(rowErrors) > 0 {
+			table.RowErrors = append(table.RowErrors, rowErrors...)
+		} else {
+			table.Rows = append(table.Rows, row.Row)
+		}
+	}
+	if len(table.Rows) == 0 && len(table.RowErrors) == 0 {
+		return Table{}, ErrEmpty
+	}
+	return table, nil
+}
+
+// rowChecker holds the SKUs and barcodes of the rows that it has checked.
+type rowChecker struct {
 	skuKeys     map[string]bool
 	barcodeKeys map[string]bool
 }
 
-func newTableBuilder(header header) *tableBuilder {
-	return &tableBuilder{header: header, skuKeys: map[string]bool{}, barcodeKeys: map[string]bool{}}
-}
-
-func (b *tableBuilder) addRecord(source record) {
-	row := b.header.readRow(source)
-	isBlank := row.Name == "" && row.SKU == "" && row.Barcode == "" && !source.hasUnbalancedQuote
-	if isBlank || isTotalRow(row) || b.header.isRepeatedIn(source) {
-		return
-	}
-
-	b.rowCount++
-	if rowErrors := b.checkRow(source, row); len(rowErrors) > 0 {
-		b.table.RowErrors = append(b.table.RowErrors, rowErrors...)
-	} else {
-		b.table.Rows = append(b.table.Rows, row)
-	}
-}
-
-func (b *tableBuilder) checkRow(source record, row Row) []RowError {
-	if source.hasUnbalancedQuote {
-		return []RowError{{RowNumber: row.Number, Cause: api.RowErrorCodeUnbalancedQuote}}
-	}
-	// An unquoted delimiter inside a value shifts every later value into the wrong column.
-	if source.cellCount > b.header.cellCount &&
-		textinput.Normalize(strings.Join(source.cells[b.header.cellCount:], "")) != "" {
-		return []RowError{{RowNumber: row.Number, Cause: api.RowErrorCodeExtraCells}}
-	}
-
+func (c rowChecker) checkRow(row Row) []RowError {
 	var rowErrors []RowError
 	addError := func(field api.RowErrorField, value string, cause api.RowErrorCode) {
 		rowErrors = append(rowErrors, RowError{RowNumber: row.Number, Field: field, Cause: cause, Value: value})
@@ -66,12 +62,12 @@ func (b *tableBuilder) checkRow(source record, row Row) []RowError {
 	}
 	if cause := checkSKU(row.SKU); cause != "" {
 		addError(api.RowErrorFieldSKU, row.SKU, cause)
-	} else if !insertKey(b.skuKeys, strings.ToLower(row.SKU)) {
+	} else if !insertKey(c.skuKeys, strings.ToLower(row.SKU)) {
 		addError(api.RowErrorFieldSKU, row.SKU, api.RowErrorCodeDuplicate)
 	}
 	if cause := checkBarcode(row.Barcode); cause != "" {
 		addError(api.RowErrorFieldBarcode, row.Barcode, cause)
-	} else if row.Barcode != "" && !insertKey(b.barcodeKeys, gtin.BuildKey(row.Barcode)) {
+	} else if row.Barcode != "" && !insertKey(c.barcodeKeys, gtin.BuildKey(row.Barcode)) {
 		addError(api.RowErrorFieldBarcode, row.Barcode, api.RowErrorCodeDuplicate)
 	}
 	return rowErrors

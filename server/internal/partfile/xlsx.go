@@ -8,6 +8,7 @@ import (
 	"iter"
 	"math"
 	"regexp"
+	"slices"
 	"strconv"
 
 	"github.com/xuri/excelize/v2"
@@ -19,48 +20,48 @@ const maxExactInteger = 1e15
 // formattedNumberPattern matches a number that is shown with group separators, decimals or an exponent.
 var formattedNumberPattern = regexp.MustCompile(`^\d+((,\d+)+(\.\d+)?|\.\d+|(\.\d+)?E\+\d+)$`)
 
-func parseWorkbook(content []byte) (table Table, err error) {
+func readWorkbookRows(content []byte) (rows []rawRow, err error) {
 	if err := checkUnpackedSize(content); err != nil {
-		return Table{}, err
+		return nil, err
 	}
 	// With equal limits, excelize unpacks nothing to disk.
 	options := excelize.Options{UnzipSizeLimit: MaxUnpackedByteCount, UnzipXMLSizeLimit: MaxUnpackedByteCount}
 	workbook, err := excelize.OpenReader(bytes.NewReader(content), options)
 	if err != nil {
-		return Table{}, fmt.Errorf("%w: %w", ErrUnreadable, err)
+		return nil, fmt.Errorf("%w: %w", ErrUnreadable, err)
 	}
 	defer func() { err = errors.Join(err, workbook.Close()) }()
-	return parseVisibleSheets(workbook)
+	return readVisibleSheets(workbook)
 }
 
-// parseVisibleSheets reads the one sheet that holds parts. With several, any choice would drop parts unnoticed.
-func parseVisibleSheets(workbook *excelize.File) (Table, error) {
-	var tables []Table
-	noTableErr := ErrHeaderMissing
+// readVisibleSheets reads the one sheet that holds parts. With several, any choice would drop parts unnoticed.
+func readVisibleSheets(workbook *excelize.File) ([]rawRow, error) {
+	var rows []rawRow
+	var isHeaderFound bool
 	for _, sheetName := range workbook.GetSheetList() {
 		isVisible, err := workbook.GetSheetVisible(sheetName)
 		if err != nil {
-			return Table{}, fmt.Errorf("%w: %w", ErrUnreadable, err)
+			return nil, fmt.Errorf("%w: %w", ErrUnreadable, err)
 		}
 		if !isVisible {
 			continue
 		}
-		switch table, err := parseRecords(readSheetRecords(workbook, sheetName)); {
-		case err == nil:
-			tables = append(tables, table)
-		case errors.Is(err, ErrEmpty):
-			noTableErr = ErrEmpty
-		case !errors.Is(err, ErrHeaderMissing):
-			return Table{}, err
+		sheetRows, err := readSheetRows(workbook, sheetName)
+		if errors.Is(err, ErrHeaderMissing) {
+			continue
 		}
-		if len(tables) > 1 {
-			return Table{}, ErrMultipleSheets
+		if err != nil {
+			return nil, err
 		}
+		if len(rows) > 0 && len(sheetRows) > 0 {
+			return nil, ErrMultipleSheets
+		}
+		rows, isHeaderFound = append(rows, sheetRows...), true
 	}
-	if len(tables) == 0 {
-		return Table{}, noTableErr
+	if !isHeaderFound {
+		return nil, ErrHeaderMissing
 	}
-	return tables[0], nil
+	return rows, nil
 }
 
 // checkUnpackedSize sums the sizes in the archive's directory.
@@ -80,34 +81,54 @@ func checkUnpackedSize(content []byte) error {
 	return nil
 }
 
-// readSheetRecords reads each row twice: as displayed, and as stored.
-func readSheetRecords(workbook *excelize.File, sheetName string) iter.Seq2[record, error] {
+// readSheetRows reads cells as displayed, which keeps the leading zeros of a format such as 00000. If a SKU or
+// barcode is displayed as 8.90123E+12 or 1,200.00, it reads the sheet again for the stored digits.
+func readSheetRows(workbook *excelize.File, sheetName string) ([]rawRow, error) {
+	rows, err := extractRows(readSheetRecords(workbook, sheetName, excelize.Options{}))
+	if err != nil || !slices.ContainsFunc(rows, hasFormattedNumber) {
+		return rows, err
+	}
+
+	storedRows, err := extractRows(readSheetRecords(workbook, sheetName, excelize.Options{RawCellValue: true}))
+	if err != nil {
+		return nil, err
+	}
+	storedRowsByNumber := make(map[int]rawRow, len(storedRows))
+	for _, storedRow := range storedRows {
+		storedRowsByNumber[storedRow.Number] = storedRow
+	}
+	for index, row := range rows {
+		rows[index].SKU = selectCellText(row.SKU, storedRowsByNumber[row.Number].SKU)
+		rows[index].Barcode = selectCellText(row.Barcode, storedRowsByNumber[row.Number].Barcode)
+	}
+	return rows, nil
+}
+
+func readSheetRecords(workbook *excelize.File, sheetName string, options excelize.Options) iter.Seq2[record, error] {
 	return func(yield func(record, error) bool) {
-		displayedRows, displayedErr := workbook.Rows(sheetName)
-		storedRows, storedErr := workbook.Rows(sheetName)
-		if err := errors.Join(displayedErr, storedErr); err != nil {
+		rows, err := workbook.Rows(sheetName)
+		if err != nil {
 			yield(record{}, err)
 			return
 		}
-
-		for rowNumber := 1; displayedRows.Next() && storedRows.Next(); rowNumber++ {
-			cells, displayedErr := displayedRows.Columns()
-			storedValues, storedErr := storedRows.Columns(excelize.Options{RawCellValue: true})
-			for index := range min(len(cells), len(storedValues)) {
-				cells[index] = selectCellText(cells[index], storedValues[index])
-			}
-			if !yield(record{rowNumber: rowNumber, cells: cells}, errors.Join(displayedErr, storedErr)) {
+		for rowNumber := 1; rows.Next(); rowNumber++ {
+			cells, err := rows.Columns(options)
+			if !yield(record{rowNumber: rowNumber, cells: cells}, err) {
 				return
 			}
 		}
-		if err := displayedRows.Error(); err != nil {
+		if err := rows.Error(); err != nil {
 			yield(record{}, err)
 		}
 	}
 }
 
-// selectCellText prefers the displayed text, which has the leading zeros of a format such as 00000.
-// For an integer that is displayed as 8.90123E+12 or 1,200.00 it returns the stored digits.
+func hasFormattedNumber(row rawRow) bool {
+	return formattedNumberPattern.MatchString(row.SKU) || formattedNumberPattern.MatchString(row.Barcode)
+}
+
+// selectCellText returns the digits of an exactly stored integer that is displayed as a formatted number,
+// and displayedText for any other cell.
 func selectCellText(displayedText, storedValue string) string {
 	if displayedText == storedValue || !formattedNumberPattern.MatchString(displayedText) {
 		return displayedText
