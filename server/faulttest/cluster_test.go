@@ -14,12 +14,12 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/require"
-	"golang.org/x/crypto/bcrypt"
 	"gorm.io/gorm"
 
+	"pinion/internal/apitest"
+	"pinion/internal/app"
 	"pinion/internal/model"
 	"pinion/internal/service/account"
-	"pinion/internal/testdb"
 )
 
 const jwtSecret = "a secret that only the fault tests use"
@@ -50,6 +50,7 @@ func runWithBinary(m *testing.M) error {
 // cluster is a set of `pinion serve` processes that reach one database through proxy. db bypasses the proxy.
 type cluster struct {
 	db        *gorm.DB
+	accounts  *account.Service
 	proxy     *databaseProxy
 	instances []atomic.Pointer[instance]
 }
@@ -62,10 +63,15 @@ type instance struct {
 
 func startCluster(t *testing.T, instanceCount int) *cluster {
 	t.Helper()
-	databaseURL := testdb.CreateDatabase(t)
+	// This in-process instance issues the tokens. It also links the server's code into the test binary, so that a
+	// change to that code invalidates the cached test result.
+	fixtureServer := apitest.NewServer(t, func(options *app.Options) {
+		options.JWTSecret, options.Now = []byte(jwtSecret), time.Now
+	})
 	servers := &cluster{
-		db:        testdb.Open(t, databaseURL),
-		proxy:     startDatabaseProxy(t, databaseURL),
+		db:        fixtureServer.DB,
+		accounts:  fixtureServer.App.Accounts,
+		proxy:     startDatabaseProxy(t, fixtureServer.DatabaseURL),
 		instances: make([]atomic.Pointer[instance], instanceCount),
 	}
 	for index := range instanceCount {
@@ -115,7 +121,7 @@ func (c *cluster) getBaseURL(index int) string {
 
 func (c *cluster) issueToken(t *testing.T, user model.User) string {
 	t.Helper()
-	session, err := account.NewService(c.db, time.Now, nil, []byte(jwtSecret), bcrypt.MinCost).IssueSession(user)
+	session, err := c.accounts.IssueSession(user)
 	require.NoError(t, err)
 	return session.Token
 }
