@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import type { ClaimDraft } from '../../hooks/redeem/useClaimFlow';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDistributorQuery } from '../../hooks/useDistributorQuery';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { DetailRow } from '../DetailRow';
 import { PayoutDetails } from './PayoutDetails';
 
-interface ConfirmClaimSheetProps {
-    points: number;
-    remainingBalance: number;
+interface ConfirmClaimSheetProps extends ClaimDraft {
     onConfirm: () => Promise<void>;
     onClose: () => void;
 }

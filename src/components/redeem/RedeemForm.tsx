@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import type { ClaimDraft } from '../../hooks/redeem/useClaimFlow';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { formatNumber } from '../../utils/formatters';
 import { parseWholeNumber } from '../../utils/validation';
@@ -18,7 +19,7 @@ const PRESET_MULTIPLES = [1, 2, 4];
 
 interface RedeemFormProps extends RedemptionTerms {
     initialPoints: number | undefined;
-    onSubmit: (points: number, remainingBalance: number) => void;
+    onSubmit: (draft: ClaimDraft) => void;
     onOpenClaims: () => void;
 }
 
@@ -46,7 +47,7 @@ export function RedeemForm({
     const form = useValidatedForm({
         schema: z.object({ points: pointsSchema }),
         defaultValues: { points: formatNumber(initialPoints ?? minRedeem) },
-        onSubmit: ({ points }) => onSubmit(points, balance - points)
+        onSubmit: ({ points }) => onSubmit({ points, remainingBalance: balance - points })
     });
     const validPoints = pointsSchema.safeParse(useWatch({ control: form.control, name: 'points' })).data;
 

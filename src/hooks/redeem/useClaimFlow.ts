@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useApiClient } from '../../contexts/ApiContext';
@@ -7,41 +7,49 @@ import { createClaim } from '../../services/wallet.service';
 import { playHaptic } from '../../utils/haptics';
 import { useIdempotencyKeys } from '../useIdempotencyKeys';
 import { usePendingWriteGuard } from '../wallet/usePendingWriteGuard';
+import { setCachedBalance } from '../wallet/useWalletQuery';
 
-/** The steps after `editing` hold their own figures: the wallet may refresh to the lower balance at any moment. */
+/** Holds its own `remainingBalance`, because the wallet may refresh to the lower balance before the response arrives. */
+export interface ClaimDraft {
+    points: number;
+    remainingBalance: number;
+}
+
 type ClaimStep =
-    | { name: 'editing'; points?: number }
-    | { name: 'confirming'; points: number; remainingBalance: number }
-    | { name: 'failed'; points: number; error: unknown }
+    | { name: 'editing'; draft?: ClaimDraft }
+    | { name: 'confirming'; draft: ClaimDraft }
+    | { name: 'failed'; draft: ClaimDraft; error: unknown }
     | { name: 'sent'; claim: Claim };
 
 /** The state of the Redeem screen. */
 export function useClaimFlow() {
     const api = useApiClient();
+    const queryClient = useQueryClient();
     const { sendWithKey } = useIdempotencyKeys();
     const [step, setStep] = useState<ClaimStep>({ name: 'editing' });
     const claimMutation = useMutation({
-        mutationFn: (points: number) => sendWithKey((idempotencyKey) => createClaim(api, points, idempotencyKey)),
+        mutationFn: ({ points }: ClaimDraft) =>
+            sendWithKey((idempotencyKey) => createClaim(api, points, idempotencyKey)),
+        onSuccess: (_claim, { remainingBalance }) => setCachedBalance(queryClient, remainingBalance),
         // A refusal can mean that the account was suspended or the minimum was raised.
         meta: { invalidates: ['wallet', 'history', 'me', 'distributor'] }
     });
     usePendingWriteGuard(claimMutation.isPending);
 
-    async function submitClaim(points: number) {
+    async function submitClaim(draft: ClaimDraft) {
         try {
-            setStep({ name: 'sent', claim: await claimMutation.mutateAsync(points) });
+            setStep({ name: 'sent', claim: await claimMutation.mutateAsync(draft) });
             playHaptic('success');
         } catch (error) {
-            setStep({ name: 'failed', points, error });
+            setStep({ name: 'failed', draft, error });
             playHaptic('error');
         }
     }
 
     return {
         step,
-        editClaim: (points: number) => setStep({ name: 'editing', points }),
-        reviewClaim: (points: number, remainingBalance: number) =>
-            setStep({ name: 'confirming', points, remainingBalance }),
+        editClaim: (draft: ClaimDraft) => setStep({ name: 'editing', draft }),
+        reviewClaim: (draft: ClaimDraft) => setStep({ name: 'confirming', draft }),
         submitClaim
     };
 }

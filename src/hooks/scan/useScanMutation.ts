@@ -3,9 +3,10 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApiClient } from '../../contexts/ApiContext';
 import { hasErrorCode } from '../../services/apiError';
 import { invalidateResources } from '../../services/queryClient';
-import type { ScanRequest, Wallet } from '../../services/schema.gen';
+import type { ScanRequest } from '../../services/schema.gen';
 import { scanCode } from '../../services/wallet.service';
 import { useIdempotencyKeys } from '../useIdempotencyKeys';
+import { setCachedBalance } from '../wallet/useWalletQuery';
 
 export function useScanMutation() {
     const api = useApiClient();
@@ -15,10 +16,7 @@ export function useScanMutation() {
     return useMutation({
         mutationFn: (request: ScanRequest) =>
             sendWithKey((idempotencyKey) => scanCode(api, request, idempotencyKey), JSON.stringify(request)),
-        // Home must show the confirmed balance even when the refetch of the wallet is slow or fails.
-        onSuccess: ({ balance }) => {
-            queryClient.setQueryData<Wallet>(['wallet'], (wallet) => wallet && { ...wallet, balance });
-        },
+        onSuccess: ({ balance }) => setCachedBalance(queryClient, balance),
         onError: (error) => {
             if (hasErrorCode(error, 'suspended')) {
                 invalidateResources(queryClient, ['me']);

@@ -9,7 +9,7 @@ export const scan = {
     announcement_other: 'You earned {{count, number}} points for {{partName}}. New balance: {{balance, number}}.',
     genuinePart: 'Genuine part',
     newBalance: 'New balance',
-    countdown: 'Back to Home in {{remainingSeconds}}',
+    countdown: 'Back to Home in {{remainingSeconds}} sec',
     scanAnother: 'Scan another',
     failures: {
         already_claimed: {
@@ -27,7 +27,7 @@ export const scan = {
         foreign: {
             title: 'Unknown code',
             message:
-                'This QR code isn’t a Pinion label. Look for the sticker with the part’s name and an 8-character code.'
+                'This QR code isn’t a Pinion label. Look for the sticker that has the part’s name under its QR code.'
         },
         voided: {
             title: 'Code voided',

@@ -29,7 +29,7 @@ export const scan: Translation<typeof en.scan> = {
         },
         foreign: {
             title: 'अनजान कोड',
-            message: 'यह QR कोड Pinion का लेबल नहीं है। वह स्टिकर ढूँढें जिस पर पार्ट का नाम और 8 अक्षरों का कोड हो।'
+            message: 'यह QR कोड Pinion का लेबल नहीं है। वह स्टिकर ढूँढें जिस पर QR कोड के नीचे पार्ट का नाम छपा हो।'
         },
         voided: {
             title: 'कोड रद्द हो चुका है',

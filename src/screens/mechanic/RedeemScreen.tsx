@@ -19,10 +19,10 @@ export function RedeemScreen({ navigation }: StackScreenProps<'Redeem'>) {
     if (step.name === 'failed') {
         return (
             <ClaimFailure
-                points={step.points}
+                points={step.draft.points}
                 error={step.error}
-                onRetry={() => submitClaim(step.points)}
-                onEdit={() => editClaim(step.points)}
+                onRetry={() => submitClaim(step.draft)}
+                onEdit={() => editClaim(step.draft)}
                 onOpenClaims={openClaims}
             />
         );
@@ -33,7 +33,7 @@ export function RedeemScreen({ navigation }: StackScreenProps<'Redeem'>) {
                 {(terms) => (
                     <RedeemForm
                         {...terms}
-                        initialPoints={step.points}
+                        initialPoints={step.draft?.points}
                         onSubmit={reviewClaim}
                         onOpenClaims={openClaims}
                     />
@@ -41,10 +41,9 @@ export function RedeemScreen({ navigation }: StackScreenProps<'Redeem'>) {
             </RedeemEligibility>
             {step.name === 'confirming' && (
                 <ConfirmClaimSheet
-                    points={step.points}
-                    remainingBalance={step.remainingBalance}
-                    onConfirm={() => submitClaim(step.points)}
-                    onClose={() => editClaim(step.points)}
+                    {...step.draft}
+                    onConfirm={() => submitClaim(step.draft)}
+                    onClose={() => editClaim(step.draft)}
                 />
             )}
         </>

@@ -4,7 +4,7 @@ import { distributor } from '../../../../dev/api/fixtures/accounts';
 import { wallet } from '../../../../dev/api/fixtures/ledger';
 import { loseResponse, replyWithError } from '../../../../dev/api/replies';
 import { fillField, pressButton, pressControl } from '../../support/actions';
-import { reviewClaim, submitClaim } from '../../support/mechanicActions';
+import { findHomeBalance, reviewClaim, submitClaim } from '../../support/mechanicActions';
 import { renderApp } from '../../support/renderApp';
 
 async function openRedeem(options = {}) {
@@ -92,6 +92,16 @@ describe('a claim', () => {
 
         expect(await screen.findByText(/^2,450 points are held for this claim/)).toBeOnTheScreen();
         expect(app.api.getRequests('POST /claims').map(({ body }) => body)).toEqual([{ points: 2450 }]);
+    });
+
+    it('lowers the balance on Home before the wallet has been refetched', async () => {
+        const app = await renderApp();
+        await reviewClaim('500');
+        app.api.setReply('GET /wallet', loseResponse);
+        await pressButton('Send claim');
+        await pressButton('Done');
+
+        expect(await findHomeBalance('1,950')).toBeOnTheScreen();
     });
 
     it('keeps its amount after failing offline', async () => {
