@@ -4,29 +4,45 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { BatchSummary } from '../../services/schema.gen';
-import { joinDetails } from '../../utils/formatters';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
-import { IconCircle } from '../IconCircle';
-import { ListRow } from '../ListRow';
+import { Icon } from '../Icon';
 import { StatusPill } from '../StatusPill';
 import { Text } from '../Text';
+
+const printAppearances = {
+    notPrinted: { icon: 'print-outline', tone: 'warning' },
+    partlyPrinted: { icon: 'print-outline', tone: 'primary' },
+    printed: { icon: 'checkmark', tone: 'success' }
+} as const;
 
 export function BatchCard({ batch, onPress }: { batch: BatchSummary; onPress: () => void }) {
     const { t } = useTranslation();
     const { formatDate } = useDateFormatter();
-    const isVoided = batch.status === 'voided';
 
     return (
         <Card onPress={onPress} style={styles.card}>
-            <ListRow
-                isFlush
-                leading={<IconCircle icon="qr-code-outline" tone={isVoided ? 'neutral' : 'primary'} />}
-                title={batch.name}
-                subtitle={joinDetails(batch.partName, formatDate(batch.createdAt))}
-                trailing={isVoided && <StatusPill tone="danger" label={t('batches.status.voided')} />}
-                hasChevron={!isVoided}
-            />
+            <View>
+                <View style={styles.row}>
+                    <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+                        {batch.name}
+                    </Text>
+                    {batch.status === 'voided' ? (
+                        <StatusPill tone="danger" label={t('batches.status.voided')} />
+                    ) : (
+                        <Icon name="chevron-forward" size={18} color="textMuted" />
+                    )}
+                </View>
+                <View style={styles.row}>
+                    <Icon name="cube-outline" size={16} color="textMuted" />
+                    <Text variant="detail" color="textMuted" numberOfLines={1} style={styles.name}>
+                        {batch.partName}
+                    </Text>
+                    <Text variant="detail" color="textMuted">
+                        {formatDate(batch.createdAt)}
+                    </Text>
+                </View>
+            </View>
             <Divider />
             <View style={styles.facts}>
                 <Text variant="detail">
@@ -41,24 +57,30 @@ export function BatchCard({ batch, onPress }: { batch: BatchSummary; onPress: ()
     );
 }
 
-function PrintStatusPill({ batch: { printedCount, quantity, status } }: { batch: BatchSummary }) {
+function PrintStatusPill({ batch }: { batch: BatchSummary }) {
     const { t } = useTranslation();
-    const isVoided = status === 'voided';
-
-    if (printedCount >= quantity) {
-        return <StatusPill icon="checkmark" tone={isVoided ? 'neutral' : 'success'} label={t('batches.printed')} />;
-    }
+    const printStatus = getPrintStatus(batch);
+    const { icon, tone } = printAppearances[printStatus];
     return (
         <StatusPill
-            icon="print-outline"
-            tone={isVoided ? 'neutral' : 'warning'}
-            label={printedCount === 0 ? t('batches.notPrinted') : t('batches.partlyPrinted', { printedCount })}
+            icon={icon}
+            tone={batch.status === 'voided' ? 'neutral' : tone}
+            label={t(`batches.${printStatus}`, { printedCount: batch.printedCount })}
         />
     );
 }
 
+function getPrintStatus({ printedCount, quantity }: BatchSummary): keyof typeof printAppearances {
+    if (printedCount === 0) {
+        return 'notPrinted';
+    }
+    return printedCount < quantity ? 'partlyPrinted' : 'printed';
+}
+
 const styles = StyleSheet.create({
-    card: { paddingVertical: spacing.md },
+    card: { gap: 10, paddingVertical: spacing.md },
+    row: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: 6 },
+    name: { flex: 1 },
     facts: {
         flexDirection: 'row',
         flexWrap: 'wrap',

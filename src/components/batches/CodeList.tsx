@@ -5,11 +5,11 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useCodesQuery } from '../../hooks/batches/useBatches';
 import { useSearch } from '../../hooks/useSearch';
 import type { Code, CodeStatus } from '../../services/schema.gen';
-import { ChipGroup } from '../ChipGroup';
 import { Notice } from '../Notice';
 import { PagedList } from '../PagedList';
 import { SearchField } from '../SearchField';
 import { SectionHeader } from '../SectionHeader';
+import { SegmentedControl } from '../SegmentedControl';
 import { CodeRow } from './CodeRow';
 
 type StatusFilter = CodeStatus | 'all';
@@ -37,7 +37,7 @@ export function CodeList({ batchId, overview, onSelect, onRefresh }: CodeListPro
             {!isSearching && overview}
             {!isSearching && <SectionHeader title={t('batches.codes')} />}
             <SearchField placeholder={t('batches.searchCodes')} {...fieldProps} />
-            <ChipGroup
+            <SegmentedControl
                 options={statusFilters.map((value) => ({ value, label: t(`batches.codeStatus.${value}`) }))}
                 selectedValue={statusFilter}
                 onSelect={setStatusFilter}

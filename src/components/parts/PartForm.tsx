@@ -1,8 +1,9 @@
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
+import { spacing } from '../../constants/theme';
 import { useToast } from '../../contexts/ToastContext';
 import { useSavePartMutation } from '../../hooks/parts/useParts';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -75,7 +76,16 @@ export function PartForm({ initialValues, onSaved, children }: PartFormProps) {
                 icon="barcode-outline"
                 autoCapitalize="characters"
                 autoCorrect={false}
-                trailing={<IconButton icon="scan-outline" label={t('parts.scanBarcode')} onPress={openScanner} />}
+                trailing={
+                    <View style={styles.scanButton}>
+                        <IconButton
+                            icon="camera-outline"
+                            variant="tinted"
+                            label={t('parts.scanBarcode')}
+                            onPress={openScanner}
+                        />
+                    </View>
+                }
             />
             {children}
             {isScannerOpen && (
@@ -87,3 +97,7 @@ export function PartForm({ initialValues, onSaved, children }: PartFormProps) {
         </FormScreen>
     );
 }
+
+const styles = StyleSheet.create({
+    scanButton: { marginRight: spacing.xs }
+});

@@ -49,8 +49,10 @@ export function LabelResult({ batch, code, laterAttempts, onDismiss }: LabelResu
                     value={batch.name}
                     onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}
                 />
-                <DetailRow label={t('batches.labelNumber', { labelIndex })} value={formatShortCode(shortCode)} />
-                <DetailRow label={t('verify.status')} value={<CodeStatusPill status={status} />} />
+                <DetailRow
+                    label={joinDetails(t('batches.labelNumber', { labelIndex }), formatShortCode(shortCode))}
+                    value={<CodeStatusPill status={status} />}
+                />
                 {claimedBy && (
                     <DetailRow
                         label={t('batches.claimedBy')}
@@ -59,23 +61,16 @@ export function LabelResult({ batch, code, laterAttempts, onDismiss }: LabelResu
                     />
                 )}
                 {claimedAt && <DetailRow label={t('batches.claimedOn')} value={formatDateTime(claimedAt)} />}
-                {status !== 'unclaimed' && (
-                    <DetailRow
-                        label={t('verify.laterAttempts')}
-                        value={
-                            laterAttempts.length > 0
-                                ? t('verify.mechanicCount', { count: laterAttempts.length })
-                                : t('verify.none')
-                        }
-                    />
+                {status !== 'unclaimed' && laterAttempts.length === 0 && (
+                    <DetailRow label={t('verify.laterAttempts')} value={t('verify.none')} />
                 )}
                 {laterAttempts.map(({ mechanic, occurrenceCount, lastOccurredAt }) => (
                     <ListRow
                         key={mechanic.id}
                         title={formatMechanicName(mechanic.name, t)}
                         subtitle={joinDetails(
-                            formatDateTime(lastOccurredAt),
-                            t('fraudAlerts.occurrences', { count: occurrenceCount })
+                            t('verify.attemptCount', { count: occurrenceCount }),
+                            formatDateTime(lastOccurredAt)
                         )}
                         hasChevron
                         onPress={() => openMechanic(mechanic.id)}

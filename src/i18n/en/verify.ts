@@ -4,15 +4,14 @@ export const verify = {
     submit: 'Verify',
     another: 'Verify another',
     failed: 'Couldn’t verify this',
-    status: 'Status',
     laterAttempts: 'Later attempts',
     none: 'None',
-    mechanicCount_one: '{{count, number}} mechanic',
-    mechanicCount_other: '{{count, number}} mechanics',
+    attemptCount_one: 'Tried once',
+    attemptCount_other: 'Tried {{count, number}} times',
     genuine: { title: 'Genuine' },
     contested: {
-        title: 'Genuine, but scanned again',
-        message: 'Others tried to claim this code later, so this label could be a copy.'
+        title: 'Possible copy',
+        message: 'The code is genuine, but someone else tried to claim it later.'
     },
     voided: {
         title: 'Voided label',
@@ -25,7 +24,7 @@ export const verify = {
             message: 'The part could be fake, or this could be the maker’s own QR code. Look for your label on the box.'
         },
         shortCode: {
-            subtitle: 'No label has the code {{shortCode}}.',
+            subtitle: 'You typed {{shortCode}}',
             message: 'Compare it with the label. If every character matches, the label isn’t yours.'
         }
     },

@@ -7,15 +7,14 @@ export const verify: Translation<typeof en.verify> = {
     submit: 'जाँचें',
     another: 'दूसरा पार्ट जाँचें',
     failed: 'जाँच नहीं हो पाई',
-    status: 'स्टेटस',
     laterAttempts: 'बाद की कोशिशें',
     none: 'कोई नहीं',
-    mechanicCount_one: '{{count, number}} मैकेनिक',
-    mechanicCount_other: '{{count, number}} मैकेनिक',
+    attemptCount_one: 'एक बार कोशिश की',
+    attemptCount_other: '{{count, number}} बार कोशिश की',
     genuine: { title: 'असली' },
     contested: {
-        title: 'असली, पर दोबारा स्कैन हुआ',
-        message: 'बाद में दूसरों ने भी यह कोड क्लेम करना चाहा, इसलिए यह लेबल कॉपी हो सकता है।'
+        title: 'कॉपी हो सकता है',
+        message: 'कोड असली है, पर बाद में किसी और ने भी इसे क्लेम करने की कोशिश की।'
     },
     voided: {
         title: 'रद्द लेबल',
@@ -28,7 +27,7 @@ export const verify: Translation<typeof en.verify> = {
             message: 'पार्ट नकली हो सकता है, या यह कंपनी का अपना QR कोड हो सकता है। डिब्बे पर अपना लेबल ढूँढें।'
         },
         shortCode: {
-            subtitle: 'किसी लेबल का कोड {{shortCode}} नहीं है।',
+            subtitle: 'आपने लिखा {{shortCode}}',
             message: 'इसे लेबल से मिलाएँ। अगर हर अक्षर सही है, तो लेबल आपका नहीं है।'
         }
     },

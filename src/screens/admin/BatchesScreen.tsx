@@ -16,6 +16,7 @@ export function BatchesScreen({ navigation }: TabScreenProps<'Batches'>) {
     const search = useSearch();
     const query = useBatchesQuery(search.searchQuery);
     const hasNoBatches = !search.isOpen && query.data?.length === 0;
+    const hasFooter = !hasNoBatches && !search.isOpen && !query.isLoadingError;
 
     const newBatchButton = (
         <Button label={t('batches.new')} icon="add" onPress={() => navigation.navigate('NewBatch')} />
@@ -28,7 +29,7 @@ export function BatchesScreen({ navigation }: TabScreenProps<'Batches'>) {
             toolbar={
                 search.isOpen && <SearchField placeholder={t('batches.search')} autoFocus {...search.fieldProps} />
             }
-            footer={!hasNoBatches && !search.isOpen && newBatchButton}
+            footer={hasFooter && newBatchButton}
             dataUpdatedAt={query.dataUpdatedAt}
         >
             <PagedList

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '../../components/ErrorState';
-import { ListSkeleton } from '../../components/ListSkeleton';
 import { MenuRow } from '../../components/MenuRow';
 import { PartForm } from '../../components/parts/PartForm';
+import { PartFormSkeleton } from '../../components/parts/PartFormSkeleton';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -18,11 +18,7 @@ export function EditPartScreen({ navigation, route }: StackScreenProps<'EditPart
         return (
             <Screen title={t('parts.edit')}>
                 <ScrollContent>
-                    {error ? (
-                        <ErrorState error={error} onRetry={() => void refetch()} />
-                    ) : (
-                        <ListSkeleton itemCount={3} />
-                    )}
+                    {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <PartFormSkeleton />}
                 </ScrollContent>
             </Screen>
         );

@@ -14,7 +14,6 @@ export function PartPickerScreen({ navigation }: StackScreenProps<'PartPicker'>)
         <Button
             label={t('parts.new')}
             icon="add"
-            variant="secondary"
             onPress={() => navigation.navigate('NewPart', { name: search.searchQuery, isForNewBatch: true })}
         />
     );
