@@ -20,7 +20,7 @@ export function Avatar({ name, size = sizes.iconCircle, fill }: AvatarProps) {
             <Text
                 variant={size > sizes.iconCircle ? 'figure' : 'bodyStrong'}
                 color={fill ? 'onAccent' : 'primary'}
-                allowFontScaling={false}
+                maxFontSizeMultiplier={1}
             >
                 {getInitials(name)}
             </Text>

@@ -11,11 +11,16 @@ import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
+/** An Android dialog gains window focus shortly after it is shown. */
+const WINDOW_FOCUS_DELAY_MS = 100;
+
 interface BottomSheetProps extends PropsWithChildren {
     title: string;
     message?: string;
     footer?: ReactNode;
     onClose: () => void;
+    /** Focus a field here: with `autoFocus`, Android opens no keyboard in a modal. */
+    onShow?: () => void;
     /** Defaults to `onClose`. */
     onBackdropPress?: () => void;
 }
@@ -26,6 +31,7 @@ export function BottomSheet({
     message,
     footer,
     onClose,
+    onShow,
     onBackdropPress = onClose,
     children
 }: BottomSheetProps) {
@@ -34,7 +40,13 @@ export function BottomSheet({
     const insets = useSafeAreaInsets();
 
     return (
-        <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            onRequestClose={onClose}
+            onShow={onShow && (() => setTimeout(onShow, WINDOW_FOCUS_DELAY_MS))}
+        >
             <KeyboardAvoidingView
                 behavior="padding"
                 keyboardVerticalOffset={-insets.bottom}

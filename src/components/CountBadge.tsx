@@ -19,7 +19,7 @@ export function CountBadge({ count, style }: CountBadgeProps) {
     }
     return (
         <View style={[styles.badge, { backgroundColor: colors.badge }, style]}>
-            <Text variant="captionStrong" color="onHeader" allowFontScaling={false} numberOfLines={1}>
+            <Text variant="captionStrong" color="onHeader" maxFontSizeMultiplier={1} numberOfLines={1}>
                 {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
             </Text>
         </View>

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -15,6 +16,7 @@ interface FieldLayoutProps extends PropsWithChildren {
 
 /** The label above a form control, and its error or hint below. */
 export function FieldLayout({ label, labelAction, hint, errorMessage, children }: FieldLayoutProps) {
+    useAnnouncement(errorMessage && `${label}. ${errorMessage}`);
     return (
         <View style={styles.field}>
             <View style={[styles.labelRow, labelAction ? styles.labelRowWithAction : null]}>
@@ -25,7 +27,7 @@ export function FieldLayout({ label, labelAction, hint, errorMessage, children }
             </View>
             {children}
             {errorMessage ? (
-                <View role="alert" aria-live="polite" style={styles.error}>
+                <View role="alert" style={styles.error}>
                     <Icon name="alert-circle" size={18} color="danger" />
                     <Text variant="detail" color="danger" style={styles.text}>
                         {errorMessage}

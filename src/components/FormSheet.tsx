@@ -11,6 +11,7 @@ interface FormSheetProps extends PropsWithChildren {
     form: FormSubmission;
     submitLabel: string;
     isDestructive?: boolean;
+    onShow?: () => void;
     onClose: () => void;
 }
 

@@ -1,7 +1,8 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { spacing } from '../constants/theme';
 import { useBottomInset } from '../contexts/BottomInsetContext';
@@ -26,6 +27,8 @@ interface PagedListProps<Item> {
     emptyState: ReactElement;
     /** When not empty, a list without items shows "No results" instead of `emptyState`. */
     searchQuery?: string;
+    /** The list scrolls to its top when this changes, such as with the selected filter. */
+    scrollResetKey?: string;
     /** Runs on pull to refresh, together with the refetch of `query`. */
     onRefresh?: () => Promise<unknown>;
 }
@@ -38,11 +41,16 @@ export function PagedList<Item extends { id: string }>({
     header,
     emptyState,
     searchQuery,
+    scrollResetKey,
     onRefresh
 }: PagedListProps<Item>) {
-    const bottomInset = useBottomInset();
+    const listRef = useRef<FlatList<Item>>(null);
+    const keyboardHeight = useKeyboardState(({ height }) => height);
+    const bottomInset = Math.max(useBottomInset(), keyboardHeight);
     const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
     const items = query.data ?? [];
+
+    useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
 
     function renderListItem({ item, index }: ListRenderItemInfo<Item>) {
         if (layout === 'cards') {
@@ -78,6 +86,7 @@ export function PagedList<Item extends { id: string }>({
 
     return (
         <FlatList
+            ref={listRef}
             data={items}
             keyExtractor={(item) => item.id}
             renderItem={renderListItem}

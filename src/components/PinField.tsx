@@ -17,6 +17,7 @@ interface PinFieldProps<Values extends FieldValues> extends FieldBinding<Values>
     hint?: string;
     /** Shows the digits, for a PIN that the admin chooses and reads out to a mechanic. */
     isRevealed?: boolean;
+    onSubmitEditing?: () => void;
 }
 
 /** Six cells drawn under one invisible input, so that typing, deletion and screen readers behave as usual. */
@@ -25,6 +26,7 @@ export function PinField<Values extends FieldValues>({
     labelAction,
     hint,
     isRevealed,
+    onSubmitEditing,
     ...binding
 }: PinFieldProps<Values>) {
     const { colors } = useTheme();
@@ -73,6 +75,7 @@ export function PinField<Values extends FieldValues>({
                     caretHidden
                     contextMenuHidden
                     onChangeText={changePin}
+                    onSubmitEditing={onSubmitEditing ?? inputProps.onSubmitEditing}
                     onFocus={() => setIsFocused(true)}
                     onBlur={() => setIsFocused(false)}
                     style={[StyleSheet.absoluteFill, styles.input, { color: colors.transparent }]}

@@ -12,14 +12,26 @@ interface ScreenProps extends PropsWithChildren {
     /** Filters and search fields that stay under the header while the content scrolls. */
     toolbar?: ReactNode;
     footer?: ReactNode;
+    isFooterAboveKeyboard?: boolean;
     /** When the screen's main query was loaded, for the offline banner. */
     dataUpdatedAt?: number;
 }
 
 /** A screen with a title. Its child is a `ScrollContent` or a `PagedList`. */
-export function Screen({ title, headerActions, toolbar, footer, dataUpdatedAt, children }: ScreenProps) {
+export function Screen({
+    title,
+    headerActions,
+    toolbar,
+    footer,
+    isFooterAboveKeyboard,
+    dataUpdatedAt,
+    children
+}: ScreenProps) {
     return (
-        <ScreenFrame dataUpdatedAt={dataUpdatedAt} footer={footer ? <ScreenFooter>{footer}</ScreenFooter> : null}>
+        <ScreenFrame
+            dataUpdatedAt={dataUpdatedAt}
+            footer={footer ? <ScreenFooter isAboveKeyboard={isFooterAboveKeyboard}>{footer}</ScreenFooter> : null}
+        >
             <ScreenHeader title={title} actions={headerActions} />
             {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
             {children}

@@ -1,5 +1,6 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +18,7 @@ interface SheetPanelProps extends PropsWithChildren {
 export function SheetPanel({ footer, children }: SheetPanelProps) {
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
+    const scrollRef = useRef<ScrollView>(null);
     const offset = useSharedValue(ENTRY_OFFSET);
     const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -24,11 +26,22 @@ export function SheetPanel({ footer, children }: SheetPanelProps) {
         offset.set(withTiming(0, { duration: durations.fast }));
     }, [offset]);
 
+    // The keyboard shrinks the panel, and every sheet has its fields at the end.
+    useEffect(() => {
+        const subscription = KeyboardEvents.addListener('keyboardDidShow', () => scrollRef.current?.scrollToEnd());
+        return () => subscription.remove();
+    }, []);
+
     return (
         <Animated.View
             style={[styles.panel, { backgroundColor: colors.surface, paddingBottom: insets.bottom }, entryStyle]}
         >
-            <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+                ref={scrollRef}
+                bounces={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+            >
                 {children}
             </ScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}

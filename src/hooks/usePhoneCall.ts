@@ -4,7 +4,7 @@ import { useDependencies } from '../contexts/DependenciesContext';
 import { useToast } from '../contexts/ToastContext';
 import { formatMobile } from '../utils/formatters';
 
-/** Returns a function that opens the dialler, or shows the number on a device that has none. */
+/** Returns a function that opens the dialler, or shows the number when that fails or is cancelled. */
 export function usePhoneCall(): (phoneNumber: string) => void {
     const { t } = useTranslation();
     const { openUrl } = useDependencies();

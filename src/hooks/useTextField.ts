@@ -1,14 +1,13 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-
-import type { FormSubmission } from './useValidatedForm';
+import { Keyboard } from 'react-native';
 
 export interface FieldBinding<Values extends FieldValues> {
-    form: FormSubmission & {
+    form: {
         control: Control<Values, unknown, FieldValues>;
         setFocus: (name: FieldPath<NoInfer<Values>>) => void;
     };
     name: FieldPath<NoInfer<Values>>;
-    /** The field that the return key focuses. Without it, the return key submits the form. */
+    /** The field that the return key focuses. Without it, the return key only closes the keyboard: it must not move money. */
     nextField?: FieldPath<NoInfer<Values>>;
 }
 
@@ -21,7 +20,7 @@ export function useTextField<Values extends FieldValues>({ form, name, nextField
             ref: field.ref,
             value: String(field.value),
             onChangeText: (text: string) => field.onChange(text),
-            onSubmitEditing: () => (nextField ? form.setFocus(nextField) : form.submitForm()),
+            onSubmitEditing: () => (nextField ? form.setFocus(nextField) : Keyboard.dismiss()),
             returnKeyType: nextField ? 'next' : 'done',
             submitBehavior: 'submit'
         } as const

@@ -31,8 +31,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         try {
             const response = await fetch(new Request(request, { signal: controller.signal }));
             const body = await response.text();
+            // On Android, a body that is cut off resolves with its first part. Parsing it here detects that.
+            const json: unknown = isJson(response) ? JSON.parse(body) : undefined;
             onReachabilityChange(response.status < 500);
-            return { response, body };
+            return { response, body, json };
         } catch (cause) {
             onReachabilityChange(false);
             const code = controller.signal.aborted ? 'timeout' : 'unreachable';
@@ -51,12 +53,14 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
             request.headers.set('Authorization', `Bearer ${token}`);
         }
 
-        const { response, body } = await fetchWithTimeout(request);
+        const { response, body, json } = await fetchWithTimeout(request);
         if (response.ok) {
             return new Response(body || null, { status: response.status });
         }
 
-        const { code, ...details } = parseErrorResponse(response, body);
+        // A reverse proxy answers in HTML when the server is down.
+        const proxyError = { code: 'unavailable', message: `status ${response.status} without a JSON body` };
+        const { code, ...details } = (json ?? proxyError) as ErrorResponse;
         if (code === 'unauthorized' && token) {
             onTokenRejected(token);
         }
@@ -79,10 +83,6 @@ function isWrite(request: Request): boolean {
     return request.method !== 'GET';
 }
 
-function parseErrorResponse(response: Response, body: string): ErrorResponse {
-    // A reverse proxy answers in HTML when the server is down.
-    if (!response.headers.get('Content-Type')?.includes('application/json')) {
-        return { code: 'unavailable', message: `status ${response.status} without a JSON body` };
-    }
-    return JSON.parse(body) as ErrorResponse;
+function isJson(response: Response): boolean {
+    return response.headers.get('Content-Type')?.includes('application/json') ?? false;
 }

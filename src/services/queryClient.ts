@@ -40,7 +40,10 @@ export const transientQueryOptions = { meta: { isTransient: true }, gcTime: TRAN
 
 export function invalidateResources(queryClient: QueryClient, resources: readonly Resource[]): void {
     for (const resource of resources) {
-        void queryClient.invalidateQueries({ queryKey: [resource] });
+        const queryKey = [resource] as const;
+        // Invalidation restarts a refetch but not a first fetch, whose response may predate the change.
+        void queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });
+        void queryClient.invalidateQueries({ queryKey });
     }
 }
 

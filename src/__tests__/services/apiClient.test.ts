@@ -65,6 +65,11 @@ it('aborts a request after the timeout', async () => {
 
 it.each([
     ['a lost response', loseResponse, 'unreachable'],
+    [
+        'a truncated body',
+        () => new Response('{"id":', { headers: { 'Content-Type': 'application/json' } }),
+        'unreachable'
+    ],
     ['a server error', replyWithError(500, 'internal_error'), 'internal_error'],
     ['an HTML page from a proxy', () => new Response('<h1>Bad Gateway</h1>', { status: 502 }), 'unavailable']
 ])('reports an unknown result for a write after %s', async (_description, reply, expectedCode) => {

@@ -32,7 +32,7 @@ export const common = {
     crashMessage: 'All points are safe on the server. Restart to carry on.',
     restart: 'Restart',
     callDistributor: 'Call distributor',
-    callFailed: 'This device can’t make calls. Dial {{phoneNumber}} from a phone.',
+    callFailed: 'The call wasn’t started. The number is {{phoneNumber}}.',
     points_one: '{{count, number}} point',
     points_other: '{{count, number}} points',
     name: 'Full name',

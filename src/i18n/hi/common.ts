@@ -35,7 +35,7 @@ export const common: Translation<typeof en.common> = {
     crashMessage: 'सारे पॉइंट सर्वर पर सुरक्षित हैं। आगे बढ़ने के लिए दोबारा शुरू करें।',
     restart: 'दोबारा शुरू करें',
     callDistributor: 'डिस्ट्रीब्यूटर को कॉल करें',
-    callFailed: 'इस डिवाइस से कॉल नहीं हो सकती। किसी फ़ोन से {{phoneNumber}} मिलाएँ।',
+    callFailed: 'कॉल नहीं लगी। नंबर {{phoneNumber}} है।',
     points_one: '{{count, number}} पॉइंट',
     points_other: '{{count, number}} पॉइंट',
     name: 'पूरा नाम',

@@ -56,6 +56,7 @@ export function FraudAlertsScreen() {
             <PagedList
                 query={query}
                 layout="cards"
+                scrollResetKey={status + typeFilter}
                 searchQuery={search.searchQuery}
                 renderItem={(alert) => <FraudAlertCard alert={alert} onSuspend={setAlertToAction} />}
                 emptyState={

@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 
 import { ApprovalSteps } from '../../components/auth/ApprovalSteps';
 import { AuthCard } from '../../components/auth/AuthCard';
@@ -29,6 +31,18 @@ export function AwaitingApprovalScreen({ credentials, onExit }: AwaitingApproval
     const backButton = (
         <IconButton icon="chevron-back" label={t('auth.backToSignIn')} variant="onDark" onPress={onExit} />
     );
+
+    // This is the stack's only route, so Android Back would otherwise leave the app.
+    useEffect(() => {
+        if (Platform.OS !== 'android') {
+            return;
+        }
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            onExit();
+            return true;
+        });
+        return () => subscription.remove();
+    }, [onExit]);
 
     if (rejectionReason) {
         return (

@@ -60,6 +60,7 @@ export function SignInScreen({ onPending }: { onPending: (credentials: Credentia
                     form={form}
                     name="pin"
                     label={t('common.pin')}
+                    onSubmitEditing={form.submitForm}
                     labelAction={<TextLink label={t('auth.forgotPin')} onPress={() => setIsForgotPinOpen(true)} />}
                 />
                 {rejectionReason ? (
