@@ -159,7 +159,7 @@ export function createFakePrinter(initialSettings: Partial<FakePrinterSettings> 
     const transport: PrinterTransport = {
         async scan(onDiscover) {
             await beginRequest();
-            if (state.isPoweredOn) {
+            if (state.isPoweredOn && connectedListener === null) {
                 onDiscover(FAKE_WATCH);
                 onDiscover(FAKE_PRINTER);
             }

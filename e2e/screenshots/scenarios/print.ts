@@ -56,6 +56,12 @@ async function startSlowJob(app: AppDriver) {
     await app.waitForText('print.progress.hoursLeft');
 }
 
+async function voidBatchDuringJob(app: AppDriver) {
+    app.api.setReply('GET /batches/{id}', { ...brakePadBatch, status: 'voided', unclaimedCount: 0 });
+    await app.press('print.actions.start');
+    await app.waitForText('print.emptyTitle');
+}
+
 async function fillReprintRange(app: AppDriver, firstLabel: string, lastLabel: string) {
     await app.press('print.reprint.title');
     await app.fill('print.reprint.firstLabel', firstLabel);
@@ -84,6 +90,7 @@ export const scenarios: Scenario[] = [
         configurePrinter({ isPoweredOn: false }),
         printUntil('stopped')
     ),
+    createScenario('nothing-to-print', {}, connectPrinter, voidBatchDuringJob),
     createScenario('ready', {}, connectPrinter),
     createScenario(
         'wide-paper-long-name',

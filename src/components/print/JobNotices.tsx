@@ -12,7 +12,7 @@ interface JobNoticesProps {
 }
 
 /** `error` is null for a job that was restored from storage. */
-function StopNotice({ error }: { error: unknown }) {
+function StopNotice({ error, hasProgress }: { error: unknown; hasProgress: boolean }) {
     const { t } = useTranslation();
     if (!error) {
         return <Notice tone="danger" title={t('print.progress.interrupted')} message={t('print.progress.saved')} />;
@@ -27,7 +27,7 @@ function StopNotice({ error }: { error: unknown }) {
             />
         );
     }
-    return <PrinterErrorNotice error={error} note={t('print.progress.saved')} />;
+    return <PrinterErrorNotice error={error} note={hasProgress ? t('print.progress.saved') : undefined} />;
 }
 
 /** Tells the admin why a job stopped, and what to check so that no label is lost or used twice. */
@@ -48,7 +48,9 @@ export function JobNotices({ job, controls }: JobNoticesProps) {
 
     return (
         <>
-            {controls.status === 'stopped' && <StopNotice error={controls.error} />}
+            {controls.status === 'stopped' && (
+                <StopNotice error={controls.error} hasProgress={completedLabelIndex > 0} />
+            )}
             {checks.length > 0 && <Notice tone="warning" message={checks.join('\n\n')} />}
         </>
     );

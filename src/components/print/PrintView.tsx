@@ -34,6 +34,12 @@ export function PrintView({ batch, setup, dataUpdatedAt }: PrintViewProps) {
     const flow = usePrintFlow(batch, setup);
     const { printer, progress, controls } = flow;
 
+    function changePrinter() {
+        // A connected printer does not advertise, so the search would miss it.
+        printer.closeSession();
+        setSheetName('printer');
+    }
+
     if (batch.unclaimedCount === 0 && !controls.isActive) {
         return (
             <Screen title={t('print.title')} dataUpdatedAt={dataUpdatedAt}>
@@ -55,14 +61,11 @@ export function PrintView({ batch, setup, dataUpdatedAt }: PrintViewProps) {
             dataUpdatedAt={dataUpdatedAt}
             footer={<PrintActions flow={flow} onOpenSheet={setSheetName} />}
         >
-            <ScrollContent>
+            {/* The key returns the scroll position to the top whenever a job starts or ends. */}
+            <ScrollContent key={String(controls.isActive)}>
                 {isProgressFirst && progressCard}
                 <LabelPreview renderLabel={flow.renderLabel} label={flow.previewLabel} />
-                <PrinterSettings
-                    printer={printer}
-                    isLocked={controls.isActive}
-                    onChangePrinter={() => setSheetName('printer')}
-                />
+                <PrinterSettings printer={printer} isLocked={controls.isActive} onChangePrinter={changePrinter} />
                 {!isProgressFirst && progressCard}
                 {!controls.isActive && (
                     <PrintOptions

@@ -36,8 +36,12 @@ export function usePrinter(initialPreferences: PrinterPreferences) {
         void writePrinterPreferences(updatedPreferences);
     }
 
-    async function openSession(deviceId: string): Promise<PrinterSession> {
+    function closeSession() {
         sessionRef.current?.close();
+    }
+
+    async function openSession(deviceId: string): Promise<PrinterSession> {
+        closeSession();
         const session = await openPrinterSession(printerTransport, deviceId, () => {
             sessionRef.current = null;
             setIsConnected(false);
@@ -76,6 +80,7 @@ export function usePrinter(initialPreferences: PrinterPreferences) {
         paperWidthMm,
         mode,
         getSession,
+        closeSession,
         selectPrinter,
         setMode,
         setPaperWidth: (widthMm: PaperWidthMm) => updatePreferences({ paperWidthMm: widthMm })

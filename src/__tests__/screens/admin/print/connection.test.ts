@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { writePrinterPreferences } from '../../../../printing/printerPreferences';
 import { pressButton, pressControl } from '../../../support/actions';
 import { openPrintScreen, renderConnectedPrintScreen, renderPrintScreen } from './printActions';
 
@@ -48,6 +49,29 @@ describe('connecting a printer', () => {
         await pressButton('Search again');
 
         expect(await screen.findByText('MPT-II')).toBeOnTheScreen();
+    });
+
+    it('finds the connected printer again when the admin changes printers', async () => {
+        await renderConnectedPrintScreen();
+
+        await pressButton('Change');
+
+        expect(await screen.findByRole('button', { name: 'MPT-II' })).toBeOnTheScreen();
+    });
+
+    it('does not apply the fast mode of one printer to another', async () => {
+        await writePrinterPreferences({
+            lastPrinter: { id: 'other', name: 'RPP02N' },
+            paperWidthMm: 58,
+            fastModePrinterIds: ['other']
+        });
+        await renderPrintScreen();
+        await screen.findByText('Not connected · Fast mode');
+
+        await pressButton('Change');
+        await pressButton(/MPT-II/);
+
+        expect(await screen.findByText('Connected')).toBeOnTheScreen();
     });
 
     it('refuses a device that is no ESC/POS printer', async () => {

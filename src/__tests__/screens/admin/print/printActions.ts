@@ -32,6 +32,12 @@ export async function renderConnectedPrintScreen(batchFields = {}) {
     return app;
 }
 
+export async function resumeToCompletion(app, labelIndex) {
+    app.printer.configure({ isPoweredOn: true });
+    await pressButton(`Resume from label ${labelIndex}`);
+    await screen.findByText('Complete');
+}
+
 export function decodePrintedPayloads(printer) {
     return printer.getState().labels.map((label) => decodeQrCode(toDotRows(label))?.data);
 }
