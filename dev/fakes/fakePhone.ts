@@ -66,6 +66,7 @@ export function createFakePhone({ pushToken, ...server }: FakePhoneOptions) {
             openLocationSettings: async () => void fakes.openedSettings.push('location')
         },
         isScreenReaderEnabled: fakes.screenReader.isEnabled,
+        setNativeColorScheme: () => undefined,
         DatePicker: fakes.datePicker.DatePicker,
         pickFile: async () => fakes.filesToPick.shift() ?? null,
         printerTransport: fakes.printer.transport,

@@ -60,6 +60,7 @@ export function createPreviewApp(apiBaseUrl: string) {
             openLocationSettings: () => showSystemAction('The Location settings')
         },
         isScreenReaderEnabled: async () => false,
+        setNativeColorScheme: () => undefined,
         DatePicker: BrowserDatePicker,
         pickFile: pickBrowserFile,
         printerTransport: printer.transport,

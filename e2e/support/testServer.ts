@@ -20,7 +20,7 @@ export async function startTestServer() {
     const server = await startDevServer({
         flags: ['-no-seed', '-temporary-database'],
         listenAddress: '127.0.0.1:0',
-        onLog: (text) => text.includes('ERROR') && console.error(`The server logged an error: ${text}`)
+        onLog: (text) => /ERROR|DATA RACE/.test(text) && console.error(`The server logged an error: ${text}`)
     });
     baseUrl = server.baseUrl;
     addTeardownStep(() => stopProcess(server.process));

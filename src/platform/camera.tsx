@@ -49,8 +49,16 @@ function DeviceCameraPreview({ codeKinds, isTorchOn, onReady, onError, onCodeSca
     );
 }
 
-export const deviceCamera: Camera = {
-    getPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
-    requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
-    Preview: DeviceCameraPreview
-};
+async function getPermission(): Promise<CameraPermission> {
+    return (await ExpoCamera.getCameraPermissionsAsync()).status;
+}
+
+async function requestPermission(): Promise<CameraPermission> {
+    // A request pauses the Android activity even when no prompt appears, which the app sees as going to the background.
+    if ((await getPermission()) === 'granted') {
+        return 'granted';
+    }
+    return (await ExpoCamera.requestCameraPermissionsAsync()).status;
+}
+
+export const deviceCamera: Camera = { getPermission, requestPermission, Preview: DeviceCameraPreview };

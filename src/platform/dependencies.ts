@@ -25,6 +25,8 @@ export interface AppDependencies {
     openUrl: (url: string) => Promise<void>;
     systemSettings: SystemSettings;
     isScreenReaderEnabled: () => Promise<boolean>;
+    /** Sets the theme of native dialogs. `unspecified` follows the phone. */
+    setNativeColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void;
     DatePicker: DatePicker;
     /** Resolves to null when the user cancels. */
     pickFile: () => Promise<PickedFile | null>;

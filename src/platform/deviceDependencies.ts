@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { getRandomValues } from 'expo-crypto';
-import { AccessibilityInfo, Linking, Share } from 'react-native';
+import { AccessibilityInfo, Appearance, Linking, Share } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 import { createBlePrinterTransport } from './ble/blePrinterTransport';
 import { deviceCamera } from './camera';
@@ -35,6 +35,7 @@ export function createDeviceDependencies(apiBaseUrl: string): AppDependencies {
         openUrl: (url) => Linking.openURL(url),
         systemSettings: deviceSystemSettings,
         isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+        setNativeColorScheme: (scheme) => Appearance.setColorScheme(scheme),
         DatePicker: DeviceDatePicker,
         pickFile: pickDeviceFile,
         printerTransport: createBlePrinterTransport(),

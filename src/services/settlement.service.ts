@@ -1,6 +1,6 @@
 import { readData, type ApiClient } from './apiClient';
 import type { PageRequest } from './pagination';
-import type { ClaimStatus } from './schema.gen';
+import type { AdminClaim, Claim, ClaimStatus } from './schema.gen';
 
 export interface ClaimFilter {
     status?: ClaimStatus;
@@ -9,6 +9,13 @@ export interface ClaimFilter {
 
 export function fetchClaims(api: ApiClient, query: ClaimFilter & PageRequest) {
     return readData(api.GET('/admin/claims', { params: { query } }));
+}
+
+/** Resolves to the current state of a claim, or to null once it is settled. */
+export async function findOpenClaim(api: ApiClient, claim: Claim, cursor?: string): Promise<AdminClaim | null> {
+    const { items, nextCursor } = await fetchClaims(api, { mechanicId: claim.userId, status: 'open', cursor });
+    const openClaim = items.find(({ id }) => id === claim.id);
+    return openClaim ?? (nextCursor ? findOpenClaim(api, claim, nextCursor) : null);
 }
 
 export function payClaim(api: ApiClient, id: string, note: string) {

@@ -50,8 +50,18 @@ export const scenarios: Scenario[] = [
     {
         name: 'pay-conflict',
         account,
+        isTransient: true,
         replies: { 'POST /admin/claims/{id}/pay': replyWithError(409, 'state_conflict') },
         run: pressInOrder('tabs.claims', 'claims.pay.action', 'claims.pay.action')
     },
+    ...Object.entries({ checking: neverRespond, unchecked: loseResponse }).map(([state, reply]) => ({
+        name: `pay-${state}`,
+        account,
+        async run(app) {
+            await openClaims(app);
+            app.api.setReply('GET /admin/claims', reply);
+            await app.press('claims.pay.action');
+        }
+    })),
     { name: 'reject', account, run: pressInOrder('tabs.claims', 'claims.reject.action') }
 ];

@@ -8,6 +8,8 @@ jest.mock('expo-camera', () => ({
     Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() }
 }));
 
+beforeEach(() => jest.clearAllMocks());
+
 function renderPreview(previewProps) {
     render(<deviceCamera.Preview codeKinds={['qr', 'barcode']} isTorchOn={false} {...previewProps} />);
     return screen.root.props;
@@ -45,4 +47,16 @@ it('reads the permission without prompting', async () => {
 
     expect(await deviceCamera.getPermission()).toBe('denied');
     expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+});
+
+it.each([
+    ['undetermined', 1],
+    ['denied', 1],
+    ['granted', 0]
+])('requests a permission that is %s %d times', async (status, expectedRequestCount) => {
+    Camera.getCameraPermissionsAsync.mockResolvedValue({ status });
+    Camera.requestCameraPermissionsAsync.mockResolvedValue({ status: 'granted' });
+
+    expect(await deviceCamera.requestPermission()).toBe('granted');
+    expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(expectedRequestCount);
 });

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { Settlement } from '../../hooks/claims/useClaims';
-import { useCopyText } from '../../hooks/useCopyText';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { AdminClaim } from '../../services/schema.gen';
 import { formatNumber, formatRupees } from '../../utils/formatters';
@@ -25,7 +24,6 @@ interface ClaimCardProps {
 export function ClaimCard({ claim, onSettle }: ClaimCardProps) {
     const { t } = useTranslation();
     const { formatAge } = useDateFormatter();
-    const copyText = useCopyText();
     const { mechanic, upiId } = claim;
     const isOpen = claim.status === 'open';
 
@@ -38,15 +36,7 @@ export function ClaimCard({ claim, onSettle }: ClaimCardProps) {
                 isFlush
             />
             {upiId ? (
-                <IconLine
-                    icon="wallet-outline"
-                    text={upiId}
-                    action={{
-                        icon: 'copy-outline',
-                        label: t('claims.copyUpiId', { upiId }),
-                        onPress: () => copyText(upiId)
-                    }}
-                />
+                <IconLine icon="wallet-outline" text={upiId} />
             ) : (
                 // Deleting an account erases the UPI id of its claims, so their destination is unknown.
                 mechanic.status !== 'deleted' && <IconLine icon="storefront-outline" text={t('claims.collection')} />

@@ -11,28 +11,27 @@ const TOUCH_PADDING = 14;
 interface IconLineProps {
     icon: IconName;
     text: string;
-    /** Makes the line pressable. `label` replaces `text` for screen readers. */
-    action?: { icon: IconName; label?: string; onPress: () => void };
+    onPress?: () => void;
 }
 
 /** One fact on a card. */
-export function IconLine({ icon, text, action }: IconLineProps) {
+export function IconLine({ icon, text, onPress }: IconLineProps) {
     const content = (
         <>
             <Icon name={icon} size={18} color="textMuted" />
-            <Text variant="detail" color={action ? 'primary' : 'textMuted'} style={styles.text}>
+            <Text variant="detail" color={onPress ? 'primary' : 'textMuted'} style={styles.text}>
                 {text}
             </Text>
         </>
     );
 
-    if (!action) {
+    if (!onPress) {
         return <View style={styles.line}>{content}</View>;
     }
     return (
-        <Touchable aria-label={action.label} onPress={action.onPress} style={[styles.line, styles.touchTarget]}>
+        <Touchable onPress={onPress} style={[styles.line, styles.touchTarget]}>
             {content}
-            <Icon name={action.icon} size={16} color="primary" />
+            <Icon name="chevron-forward" size={16} color="primary" />
         </Touchable>
     );
 }

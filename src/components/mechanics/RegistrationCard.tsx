@@ -32,17 +32,14 @@ export function RegistrationCard({ mechanic, onReject }: RegistrationCardProps) 
                 <View style={styles.identity}>
                     <MechanicRow mechanic={mechanic} subtitle={joinDetails(shopName, city)} isFlush />
                 </View>
-                <CallMechanicButton mechanic={mechanic} />
+                <CallMechanicButton mechanic={mechanic} variant="tinted" />
             </View>
             <IconLine icon="phone-portrait-outline" text={joinDetails(formatMobile(mobile), formatAge(createdAt))} />
             {referrer && (
                 <IconLine
                     icon="people-outline"
                     text={t('mechanics.referredByName', { name: formatMechanicName(referrer.name, t) })}
-                    action={{
-                        icon: 'chevron-forward',
-                        onPress: () => navigation.navigate('MechanicDetail', { mechanicId: referrer.id })
-                    }}
+                    onPress={() => navigation.navigate('MechanicDetail', { mechanicId: referrer.id })}
                 />
             )}
             <MechanicNotice mechanic={mechanic} />

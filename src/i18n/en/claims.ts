@@ -6,7 +6,7 @@ export const claims = {
     },
     upiId: 'UPI ID',
     copyUpiId: 'Copy UPI ID {{upiId}}',
-    alreadySettled: 'This claim is already settled, so don’t pay it again. You’ll find it under Paid or Rejected.',
+    alreadySettled: 'This claim is already settled, so don’t pay it now. You’ll find it under Paid or Rejected.',
     collection: 'Collects in person',
     qr: { show: 'Show QR', hide: 'Hide QR', label: 'UPI payment QR', hint: 'Scan with a UPI app on another phone.' },
     warnings: {
@@ -22,6 +22,9 @@ export const claims = {
     pay: {
         action: 'Mark paid',
         title: 'Pay {{amount}} to {{name}}',
+        checking: 'Checking that this claim is still open…',
+        uncheckedTitle: 'Don’t pay yet',
+        unchecked: 'The server hasn’t confirmed that this claim is still open. Check your connection.',
         upiMessage: 'Pay by UPI first, then mark it paid here.',
         collectionMessage: 'Pay in person first, then mark it paid here.',
         note: 'Note',

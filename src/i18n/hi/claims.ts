@@ -9,7 +9,7 @@ export const claims: Translation<typeof en.claims> = {
     },
     upiId: 'UPI आईडी',
     copyUpiId: 'UPI आईडी {{upiId}} कॉपी करें',
-    alreadySettled: 'इस क्लेम का पेमेंट पहले ही दर्ज है या यह नामंज़ूर हो चुका है। दोबारा पेमेंट न करें।',
+    alreadySettled: 'इस क्लेम का पेमेंट पहले ही दर्ज है या यह नामंज़ूर हो चुका है। अब पेमेंट न करें।',
     collection: 'खुद आकर लेंगे',
     qr: { show: 'QR दिखाएँ', hide: 'QR छिपाएँ', label: 'UPI पेमेंट का QR', hint: 'दूसरे फ़ोन के UPI ऐप से स्कैन करें।' },
     warnings: {
@@ -25,6 +25,9 @@ export const claims: Translation<typeof en.claims> = {
     pay: {
         action: 'पेमेंट दर्ज करें',
         title: '{{name}} को {{amount}} का पेमेंट',
+        checking: 'जाँच रहे हैं कि यह क्लेम अभी बाकी है…',
+        uncheckedTitle: 'अभी पेमेंट न करें',
+        unchecked: 'सर्वर से पक्का नहीं हुआ कि यह क्लेम अभी बाकी है। अपना कनेक्शन जाँचें।',
         upiMessage: 'पहले UPI से पेमेंट करें, फिर यहाँ दर्ज करें।',
         collectionMessage: 'पहले हाथ में पेमेंट दें, फिर यहाँ दर्ज करें।',
         note: 'नोट',

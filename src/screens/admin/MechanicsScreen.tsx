@@ -46,7 +46,7 @@ export function MechanicsScreen({ navigation, route }: TabScreenProps<'Mechanics
     const headerActions = (
         <>
             <SearchToggle search={search} />
-            <IconButton icon="add" variant="tinted" label={t('mechanics.add.title')} onPress={openAddMechanic} />
+            <IconButton icon="person-add-outline" label={t('mechanics.add.title')} onPress={openAddMechanic} />
         </>
     );
     const toolbar = search.isOpen ? (

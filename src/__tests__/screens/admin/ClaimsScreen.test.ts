@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { openClaim } from '../../../../dev/api/fixtures/ledger';
-import { neverRespond, replyWithError, replyWithPages } from '../../../../dev/api/replies';
+import { loseResponse, neverRespond, replyWithError, replyWithPages } from '../../../../dev/api/replies';
 import { fillField, pressButton, pressControl } from '../../support/actions';
 import { submitClaimRejection, submitPayment } from '../../support/adminActions';
 import { renderApp } from '../../support/renderApp';
@@ -47,6 +47,7 @@ it('searches the selected list on the server', async () => {
 it('copies the UPI id', async () => {
     const app = await showClaim();
 
+    await pressButton('Mark paid');
     await pressButton(/Copy UPI ID/);
 
     expect(app.copiedTexts).toEqual(['anil.motors@examplebank']);
@@ -68,6 +69,7 @@ it('asks for payment in person, in points, without a UPI id or rupee value', asy
 
     await pressButton('Mark paid');
 
+    await screen.findByText(/Pay in person first/);
     expect(screen.getByText('Pay 2,500 points to Anil Kadam')).toBeOnTheScreen();
     expect(screen.queryByText('Show QR')).not.toBeOnTheScreen();
 });
@@ -83,7 +85,45 @@ it.each([
 
     await pressButton('Mark paid');
 
-    expect(screen.getByText(expectedExplanation)).toBeOnTheScreen();
+    expect(await screen.findByText(expectedExplanation)).toBeOnTheScreen();
+});
+
+describe('opening the payment sheet from a stale list', () => {
+    async function openPayment(currentClaimsReply) {
+        const app = await showClaim();
+        app.api.setReply('GET /admin/claims', currentClaimsReply);
+        await pressButton('Mark paid');
+    }
+
+    it.each([
+        ['was settled meanwhile', replyWithPages([]), /already settled/],
+        ['cannot be checked', loseResponse, 'Don’t pay yet'],
+        ['is still being checked', neverRespond, /^Checking/]
+    ])('offers no way to pay a claim that %s', async (_state, reply, expectedText) => {
+        await openPayment(reply);
+
+        expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+        expect(screen.queryByText('Show QR')).not.toBeOnTheScreen();
+    });
+
+    it('removes a claim that was settled meanwhile from the list', async () => {
+        await openPayment(replyWithPages([]));
+
+        expect(await screen.findByText('Nothing to pay')).toBeOnTheScreen();
+    });
+
+    it('shows a warning that arose after the list was loaded', async () => {
+        await openPayment(replyWithPages([{ ...openClaim, hasRecentPinChange: true }]));
+
+        expect(await screen.findByText('The PIN changed in the last week.')).toBeOnTheScreen();
+    });
+
+    it('finds the claim beyond the first page of its mechanic', async () => {
+        const olderClaims = Array.from({ length: 50 }, (_, index) => ({ ...openClaim, id: `older-${index}` }));
+        await openPayment(replyWithPages([...olderClaims, openClaim]));
+
+        expect(await screen.findByText('Show QR')).toBeOnTheScreen();
+    });
 });
 
 it('marks a claim paid with the typed note', async () => {
@@ -108,6 +148,7 @@ it('explains, closes the sheet and refreshes when the claim was settled meanwhil
     const app = await showClaim();
     app.api.setReply(PAY_ROUTE, replyWithError(409, 'state_conflict'));
     await pressButton('Mark paid');
+    await screen.findByText('Show QR');
     app.api.setReply('GET /admin/claims', replyWithPages([]));
 
     await pressButton('Mark paid');
