@@ -41,6 +41,7 @@ export function ShortCodeSheet({ submitLabel, hint, onSubmit, onClose }: ShortCo
             message={t('camera.shortCode.message')}
             form={form}
             submitLabel={submitLabel}
+            onShow={() => form.setFocus('shortCode')}
             onClose={onClose}
         >
             <TextField
@@ -54,7 +55,7 @@ export function ShortCodeSheet({ submitLabel, hint, onSubmit, onClose }: ShortCo
                 autoCapitalize="characters"
                 autoComplete="off"
                 autoCorrect={false}
-                autoFocus
+                onSubmitEditing={form.submitForm}
             />
         </FormSheet>
     );

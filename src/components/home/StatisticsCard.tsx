@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { shadows, spacing } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
+import { getTextStyle } from '../../utils/textStyle';
 import { Card } from '../Card';
 import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
@@ -30,7 +31,14 @@ export function StatisticsCard({ statistics, isRaised }: StatisticsCardProps) {
                         {value === undefined ? (
                             <Skeleton width={56} height={18} />
                         ) : (
-                            <Text variant="figure" align="center" isTabular maxFontSizeMultiplier={1.3}>
+                            <Text
+                                variant="figure"
+                                align="center"
+                                isTabular
+                                maxFontSizeMultiplier={1.3}
+                                // The label's script selects the font, so that a number and a Hindi phrase share a baseline.
+                                style={{ fontFamily: getTextStyle('figure', label).fontFamily }}
+                            >
                                 {value}
                             </Text>
                         )}

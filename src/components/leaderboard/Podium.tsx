@@ -57,7 +57,7 @@ export function Podium({ entries, currentUserId }: PodiumProps) {
                             {entry && <PodiumCaption entry={entry} isOwn={entry.userId === currentUserId} />}
                         </View>
                         <View style={[styles.base, { height, backgroundColor: colors.headerOverlay }]}>
-                            <Text variant="figure" color={medal} align="center" allowFontScaling={false}>
+                            <Text variant="figure" color={medal} align="center" maxFontSizeMultiplier={1}>
                                 {rank}
                             </Text>
                         </View>

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTextField, type FieldBinding } from '../../hooks/useTextField';
 import { formatNumber } from '../../utils/formatters';
 import { getTextStyle } from '../../utils/textStyle';
@@ -23,6 +24,7 @@ export function AmountField({ form, hint }: AmountFieldProps) {
     const { colors, isDark } = useTheme();
     const { inputProps, errorMessage } = useTextField({ form, name: 'points' });
     const { fontFamily, fontSize } = getTextStyle('display', inputProps.value);
+    useAnnouncement(errorMessage);
 
     function groupDigits(text: string) {
         const points = parseWholeNumber(text);
@@ -54,7 +56,7 @@ export function AmountField({ form, hint }: AmountFieldProps) {
                     }
                 ]}
             />
-            <View aria-live="polite" style={styles.hint}>
+            <View style={styles.hint}>
                 {errorMessage ? <Icon name="alert-circle" size={18} color="danger" /> : null}
                 <Text
                     variant="detail"

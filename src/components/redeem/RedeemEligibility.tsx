@@ -8,11 +8,11 @@ import type { Distributor, Wallet } from '../../services/schema.gen';
 import { EmptyState } from '../EmptyState';
 import { ErrorState } from '../ErrorState';
 import { SuspendedView } from '../home/Suspension';
-import { ListSkeleton } from '../ListSkeleton';
 import { ScanButton } from '../scan/ScanButton';
 import { Screen } from '../Screen';
 import { ScrollContent } from '../ScrollContent';
 import { OpenClaimsRow } from './OpenClaimsRow';
+import { RedeemSkeleton } from './RedeemSkeleton';
 import { RedemptionProgress } from './RedemptionProgress';
 
 export interface RedemptionTerms {
@@ -39,14 +39,14 @@ export function RedeemEligibility({ onOpenClaims, children }: RedeemEligibilityP
         return <SuspendedView screenTitle={t('redeem.title')} />;
     }
     if (!wallet || !distributor) {
-        const { error, refetch } = wallet ? distributorQuery : walletQuery;
+        const pendingQuery = wallet ? distributorQuery : walletQuery;
         return (
-            <Screen title={t('redeem.title')}>
+            <Screen title={t('redeem.title')} dataUpdatedAt={pendingQuery.dataUpdatedAt}>
                 <ScrollContent>
-                    {error ? (
-                        <ErrorState error={error} onRetry={() => void refetch()} />
+                    {pendingQuery.error ? (
+                        <ErrorState error={pendingQuery.error} onRetry={() => void pendingQuery.refetch()} />
                     ) : (
-                        <ListSkeleton layout="cards" />
+                        <RedeemSkeleton />
                     )}
                 </ScrollContent>
             </Screen>

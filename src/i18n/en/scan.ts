@@ -27,7 +27,7 @@ export const scan = {
         foreign: {
             title: 'Unknown code',
             message:
-                'This QR code isn’t a Pinion label. Look for the sticker that has the part’s name under its QR code.'
+                'This QR code isn’t a Pinion label. Move closer to your distributor’s sticker, and cover any other code.'
         },
         voided: {
             title: 'Code voided',

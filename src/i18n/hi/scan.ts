@@ -29,7 +29,7 @@ export const scan: Translation<typeof en.scan> = {
         },
         foreign: {
             title: 'अनजान कोड',
-            message: 'यह QR कोड Pinion का लेबल नहीं है। वह स्टिकर ढूँढें जिस पर QR कोड के नीचे पार्ट का नाम छपा हो।'
+            message: 'यह QR कोड Pinion का लेबल नहीं है। कैमरा डिस्ट्रीब्यूटर के स्टिकर के पास लाएँ और दूसरे कोड ढक दें।'
         },
         voided: {
             title: 'कोड रद्द हो चुका है',

@@ -43,7 +43,7 @@ export function HomeScreen() {
             {wallet && distributor && wallet.balance < distributor.minRedeem && !isSuspended && (
                 <RedemptionProgress wallet={wallet} distributor={distributor} />
             )}
-            <RecentActivity />
+            {!walletQuery.isLoadingError && <RecentActivity />}
         </HeroScreen>
     );
 }

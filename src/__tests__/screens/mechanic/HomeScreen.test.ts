@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { distributor } from '../../../../dev/api/fixtures/accounts';
-import { emptyWallet, wallet } from '../../../../dev/api/fixtures/ledger';
+import { claimHistory, emptyWallet, scanHistory, wallet } from '../../../../dev/api/fixtures/ledger';
 import { loseResponse, replyWithPages } from '../../../../dev/api/replies';
 import { pressButton } from '../../support/actions';
 import { findHomeBalance } from '../../support/mechanicActions';
@@ -28,7 +28,11 @@ it('shows the rupee value and the points in open claims under the balance', asyn
 });
 
 it('merges scans and claims into the five latest items', async () => {
-    await renderApp();
+    const [recentClaim, , ...oldClaims] = claimHistory;
+    const itemsByType = { scans: scanHistory, claims: [recentClaim, ...oldClaims] };
+    await renderApp({
+        replies: { 'GET /history': ({ query }) => ({ items: itemsByType[query.type], nextCursor: null }) }
+    });
 
     const changes = await screen.findAllByText(/^[+−][\d,]+$/);
     expect(changes.map(({ props }) => props.children)).toEqual(['+50', '+15', '+100', '−2,500', '+300']);
