@@ -33,21 +33,18 @@ export function encodeTearOffFeed(): Uint8Array {
 }
 
 export function encodeBitmap({ rows }: Bitmap, mode: PrintMode): Uint8Array {
-    const bands = splitIntoBands(rows);
     return concatBytes(
-        mode === 'standard'
-            ? bands.map(encodeLeftAlignedBand)
-            : [ALIGN_CENTER, ...bands.map(encodeCenteredBand), ALIGN_LEFT]
+        mode === 'standard' ? encodeStandardRasters(rows) : [ALIGN_CENTER, ...encodeFastRasters(rows), ALIGN_LEFT]
     );
 }
 
 /** Keeps blank rows in bands of their own, where each costs one byte. */
-function splitIntoBands(rows: Uint8Array[]): Band[] {
+function splitIntoBands(rows: Uint8Array[], maxRowCount = MAX_BAND_ROW_COUNT): Band[] {
     const bands: Band[] = [];
     let isBandBlank = false;
     for (const row of rows) {
         const band = bands.at(-1);
-        if (band && band.length < MAX_BAND_ROW_COUNT && isRowBlank(row) === isBandBlank) {
+        if (band && band.length < maxRowCount && isRowBlank(row) === isBandBlank) {
             band.push(row);
         } else {
             bands.push([row]);
@@ -69,28 +66,36 @@ function cropBand(band: Band, leftByteCount: number, rightByteCount: number): Ba
     return band.map((row) => row.subarray(leftByteCount, row.length - rightByteCount));
 }
 
-function encodeBlankBand(band: Band): Uint8Array {
-    return encodeRaster(createBitmap(DOTS_PER_BYTE, band.length).rows, NORMAL_SCALE);
+function createBlankBand(rowCount: number): Band {
+    return createBitmap(DOTS_PER_BYTE, rowCount).rows;
 }
 
-function encodeLeftAlignedBand(band: Band): Uint8Array {
-    if (band.every(isRowBlank)) {
-        return encodeBlankBand(band);
-    }
-    return encodeRaster(cropBand(band, 0, measureMargins(band).right), NORMAL_SCALE);
+function cropRightSide(band: Band): Band {
+    return band.every(isRowBlank) ? createBlankBand(band.length) : cropBand(band, 0, measureMargins(band).right);
 }
 
 /** Crops both sides equally, so that the printer's centring restores the band's position. */
-function encodeCenteredBand(band: Band): Uint8Array {
+function cropBothSides(band: Band): Band {
     if (band.every(isRowBlank)) {
-        return encodeBlankBand(band);
+        return createBlankBand(band.length);
     }
     const { left, right } = measureMargins(band);
     const margin = Math.min(left, right);
-    const croppedBand = cropBand(band, margin, margin);
-    return canHalveBand(croppedBand)
-        ? encodeRaster(halveBand(croppedBand), QUADRUPLE_SCALE)
-        : encodeRaster(croppedBand, NORMAL_SCALE);
+    return cropBand(band, margin, margin);
+}
+
+function encodeStandardRasters(rows: Uint8Array[]): Uint8Array[] {
+    return splitIntoBands(rows).map((band) => encodeRaster(cropRightSide(band), NORMAL_SCALE));
+}
+
+/** Starts from bands of twice the row limit, because a halved band has half as many rows. */
+function encodeFastRasters(rows: Uint8Array[]): Uint8Array[] {
+    return splitIntoBands(rows, 2 * MAX_BAND_ROW_COUNT).flatMap((doubleBand) => {
+        const croppedBand = cropBothSides(doubleBand);
+        return canHalveBand(croppedBand)
+            ? [encodeRaster(halveBand(croppedBand), QUADRUPLE_SCALE)]
+            : splitIntoBands(doubleBand).map((band) => encodeRaster(cropBothSides(band), NORMAL_SCALE));
+    });
 }
 
 /** Reports whether the band consists of uniform 2 × 2 blocks, so that halving it loses nothing. */
@@ -106,7 +111,7 @@ function halveBand(band: Band): Band {
 }
 
 function halveRow(row: Uint8Array): Uint8Array {
-    const halvedRow = new Uint8Array(row.length / 2);
+    const halvedRow = new Uint8Array(Math.ceil(row.length / 2));
     for (let x = 0; x < halvedRow.length * DOTS_PER_BYTE; x++) {
         if (isDotSet(row, 2 * x)) {
             setDots(halvedRow, x, 1);

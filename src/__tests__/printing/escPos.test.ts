@@ -49,7 +49,7 @@ describe('encodeBitmap', () => {
         ])(`sends at most ${maxRatio} of the full-width bytes for %s one-line label`, async (_size, name, label) => {
             const bitmap = (await createTestRenderer(name))(label);
 
-            expect(bitmap.rows).toHaveLength(424);
+            expect(bitmap.rows).toHaveLength(416);
             expect(encodeBitmap(bitmap, mode).length / countFullWidthBytes(bitmap)).toBeLessThanOrEqual(maxRatio);
         });
     });

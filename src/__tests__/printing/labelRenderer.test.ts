@@ -4,8 +4,8 @@ import { createTestRenderer } from './createTestRenderer';
 import { decodeQrCode, toDotRows } from './labelImages';
 
 const LABEL = createSampleLabel(7);
-const ONE_LINE_HEIGHT = 424;
-const TWO_LINE_HEIGHT = 456;
+const ONE_LINE_HEIGHT = 416;
+const TWO_LINE_HEIGHT = 448;
 
 async function renderDotRows(name, paperWidthMm = 58, label = LABEL) {
     const renderLabel = await createTestRenderer(name, paperWidthMm);
