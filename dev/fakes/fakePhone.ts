@@ -43,6 +43,7 @@ export function createFakePhone({ pushToken, ...server }: FakePhoneOptions) {
         sharedTexts: [] as string[],
         copiedTexts: [] as string[],
         openedUrls: [] as string[],
+        nativeColorSchemes: [] as string[],
         openedSettings: [] as ('app' | 'bluetooth' | 'location')[],
         /** Each opening of the file picker takes the first entry. An empty queue means that the user cancels. */
         filesToPick: [] as PickedFile[]
@@ -66,7 +67,7 @@ export function createFakePhone({ pushToken, ...server }: FakePhoneOptions) {
             openLocationSettings: async () => void fakes.openedSettings.push('location')
         },
         isScreenReaderEnabled: fakes.screenReader.isEnabled,
-        setNativeColorScheme: () => undefined,
+        setNativeColorScheme: (scheme) => void fakes.nativeColorSchemes.push(scheme),
         DatePicker: fakes.datePicker.DatePicker,
         pickFile: async () => fakes.filesToPick.shift() ?? null,
         printerTransport: fakes.printer.transport,

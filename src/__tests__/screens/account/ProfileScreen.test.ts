@@ -30,6 +30,15 @@ it('applies the selected theme', async () => {
     expect(screen.getByText('Edit profile')).toHaveStyle({ color: darkColors.text });
 });
 
+it('applies the selected theme to native dialogs', async () => {
+    const app = await renderProfile();
+
+    await pressButton(/Theme/);
+    await pressControl('radio', 'Dark');
+
+    expect(app.nativeColorSchemes).toEqual(['unspecified', 'dark']);
+});
+
 it('sends the selected language to the server', async () => {
     const app = await renderProfile();
 
