@@ -60,7 +60,6 @@ interface MetroOptions {
 export function startMetro({ port, apiBaseUrl, stdio }: MetroOptions): ChildProcess {
     const apiUrl = new URL(apiBaseUrl);
     const hostFlag = apiUrl.hostname === '127.0.0.1' ? '--localhost' : '--lan';
-    const isInteractive = stdio === 'inherit' && process.stdout.isTTY;
 
     return spawn(
         process.execPath,
@@ -73,7 +72,8 @@ export function startMetro({ port, apiBaseUrl, stdio }: MetroOptions): ChildProc
                 // The project uses none of Expo's hosted services.
                 EXPO_OFFLINE: '1',
                 EXPO_NO_TELEMETRY: '1',
-                EXPO_UNSTABLE_HEADLESS: isInteractive ? '0' : '1',
+                // Otherwise Expo downloads a desktop debugger in the background at start-up.
+                EXPO_UNSTABLE_HEADLESS: '1',
                 EXPO_PUBLIC_DEV_API_PORT: apiUrl.port
             }
         }
