@@ -49,6 +49,7 @@ export function CodeList({ batchId, overview, onSelect, onRefresh }: CodeListPro
         <PagedList
             query={query}
             header={header}
+            scrollResetKey={String(isSearching)}
             searchQuery={searchQuery}
             renderItem={(code) => <CodeRow code={code} onPress={() => onSelect(code)} />}
             emptyState={<Notice tone="neutral" message={t('batches.noCodesWithStatus')} />}

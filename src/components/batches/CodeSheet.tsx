@@ -1,17 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { Code } from '../../services/schema.gen';
 import { formatQrPayload, formatShortCode } from '../../utils/labelCode';
-import { formatMechanicName } from '../../utils/mechanicName';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
-import { DetailRow } from '../DetailRow';
 import { QrCode } from '../QrCode';
-import { RowGroup } from '../RowGroup';
 import { Text } from '../Text';
-import { CodeStatusPill } from './CodeStatusPill';
+import { CodeDetails } from './CodeDetails';
 
 interface CodeSheetProps {
     code: Code;
@@ -22,8 +18,7 @@ interface CodeSheetProps {
 export function CodeSheet({ code, onVoid, onClose }: CodeSheetProps) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { formatDateTime } = useDateFormatter();
-    const { token, shortCode, labelIndex, status, claimedBy, claimedAt } = code;
+    const { token, shortCode, labelIndex, status } = code;
     const isUnclaimed = status === 'unclaimed';
 
     function openMechanic(mechanicId: string) {
@@ -43,20 +38,7 @@ export function CodeSheet({ code, onVoid, onClose }: CodeSheetProps) {
                     {t('batches.qrWarning')}
                 </Text>
             )}
-            <RowGroup>
-                <DetailRow
-                    label={t('batches.labelNumber', { labelIndex })}
-                    value={<CodeStatusPill status={status} />}
-                />
-                {claimedBy && (
-                    <DetailRow
-                        label={t('batches.claimedBy')}
-                        value={formatMechanicName(claimedBy.name, t)}
-                        onPress={() => openMechanic(claimedBy.id)}
-                    />
-                )}
-                {claimedAt && <DetailRow label={t('batches.claimedOn')} value={formatDateTime(claimedAt)} />}
-            </RowGroup>
+            <CodeDetails code={code} onOpenMechanic={openMechanic} />
         </BottomSheet>
     );
 }

@@ -7,7 +7,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { AdminClaim } from '../../services/schema.gen';
 import { formatNumber, formatRupees } from '../../utils/formatters';
 import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
+import { EqualColumns } from '../EqualColumns';
 import { Card } from '../Card';
 import { ClaimStatusPill } from '../history/ClaimStatusPill';
 import { IconLine } from '../mechanics/IconLine';
@@ -73,7 +73,7 @@ function OpenClaimActions({ claim, onSettle }: ClaimCardProps) {
                     ))}
                 </View>
             )}
-            <ButtonRow>
+            <EqualColumns>
                 <Button
                     label={t('claims.reject.action')}
                     variant="secondary"
@@ -81,7 +81,7 @@ function OpenClaimActions({ claim, onSettle }: ClaimCardProps) {
                     onPress={() => onSettle({ claim, action: 'reject' })}
                 />
                 <Button label={t('claims.pay.action')} isCompact onPress={() => onSettle({ claim, action: 'pay' })} />
-            </ButtonRow>
+            </EqualColumns>
         </>
     );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useCopyText } from '../../hooks/useCopyText';
 import { formatUpiPaymentUri, type UpiPayment } from '../../utils/upiPayment';
 import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
+import { EqualColumns } from '../EqualColumns';
 import { Card } from '../Card';
 import { QrCode } from '../QrCode';
 import { Text } from '../Text';
@@ -32,7 +32,7 @@ export function UpiDestination(payment: UpiPayment) {
                     </Text>
                 </>
             )}
-            <ButtonRow>
+            <EqualColumns>
                 <Button
                     label={t('common.copy')}
                     accessibilityLabel={t('claims.copyUpiId', { upiId })}
@@ -48,7 +48,7 @@ export function UpiDestination(payment: UpiPayment) {
                     isCompact
                     onPress={() => setIsQrVisible(!isQrVisible)}
                 />
-            </ButtonRow>
+            </EqualColumns>
         </Card>
     );
 }

@@ -9,7 +9,7 @@ import { useErrorDescriber } from '../../hooks/useErrorDescriber';
 import type { FraudAlert, FraudAlertType } from '../../services/schema.gen';
 import { joinDetails } from '../../utils/formatters';
 import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
+import { EqualColumns } from '../EqualColumns';
 import { Card } from '../Card';
 import type { IconName } from '../Icon';
 import { IconCircle } from '../IconCircle';
@@ -66,7 +66,7 @@ export function FraudAlertCard({ alert, onSuspend }: FraudAlertCardProps) {
                 </View>
             )}
             {status === 'open' && (
-                <ButtonRow>
+                <EqualColumns>
                     <Button
                         label={t('fraudAlerts.dismiss')}
                         variant="secondary"
@@ -83,7 +83,7 @@ export function FraudAlertCard({ alert, onSuspend }: FraudAlertCardProps) {
                             onPress={() => onSuspend(alert)}
                         />
                     )}
-                </ButtonRow>
+                </EqualColumns>
             )}
         </Card>
     );

@@ -6,7 +6,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useErrorDescriber } from '../../hooks/useErrorDescriber';
 import type { Mechanic, UserStatus } from '../../services/schema.gen';
 import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
+import { EqualColumns } from '../EqualColumns';
 
 interface RegistrationActionsProps {
     mechanic: Mechanic;
@@ -33,7 +33,7 @@ export function RegistrationActions({ mechanic: { id, name, status }, isCompact,
     );
 
     return (
-        <ButtonRow>
+        <EqualColumns>
             {status === 'pending' && (
                 <Button
                     label={t('mechanics.reject.action')}
@@ -49,6 +49,6 @@ export function RegistrationActions({ mechanic: { id, name, status }, isCompact,
                 isLoading={approval.isRunning}
                 onPress={approval.runAction}
             />
-        </ButtonRow>
+        </EqualColumns>
     );
 }

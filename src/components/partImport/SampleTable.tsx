@@ -30,7 +30,7 @@ export function SampleTable() {
                                     variant={isHeader ? 'captionStrong' : 'caption'}
                                     color={isHeader ? 'primary' : 'text'}
                                     numberOfLines={1}
-                                    allowFontScaling={false}
+                                    maxFontSizeMultiplier={1}
                                 >
                                     {cells[columnIndex]}
                                 </Text>

@@ -30,6 +30,7 @@ export function PartBrowser({ title, search, emptyMessage, footer, onSelect }: P
             title={title}
             toolbar={!hasNoParts && <SearchField placeholder={t('parts.search')} {...search.fieldProps} />}
             footer={footer}
+            isFooterAboveKeyboard
             dataUpdatedAt={query.dataUpdatedAt}
         >
             <PagedList

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Claim } from '../../services/schema.gen';
 import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
+import { EqualColumns } from '../EqualColumns';
 import { DetailRow } from '../DetailRow';
 import { EmptyState } from '../EmptyState';
 import { ClaimStatusPill } from '../history/ClaimStatusPill';
@@ -24,10 +24,10 @@ export function ClaimReceipt({ claim, onDone, onOpenClaims }: ClaimReceiptProps)
     useAnnouncement(`${title}. ${message}`);
 
     const footer = (
-        <ButtonRow>
+        <EqualColumns>
             <Button label={t('redeem.myClaims')} variant="secondary" onPress={onOpenClaims} />
             <Button label={t('common.done')} onPress={onDone} />
-        </ButtonRow>
+        </EqualColumns>
     );
 
     return (

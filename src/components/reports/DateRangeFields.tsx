@@ -8,7 +8,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { DateRange } from '../../services/schema.gen';
 import { countDaysBetween, type LocalDate } from '../../utils/localDate';
 import { MAX_REPORT_DAY_COUNT, setRangeBound } from '../../utils/reportPeriod';
-import { ButtonRow } from '../ButtonRow';
+import { EqualColumns } from '../EqualColumns';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Notice } from '../Notice';
@@ -35,7 +35,7 @@ export function DateRangeFields({ range, onChange }: DateRangeFieldsProps) {
 
     return (
         <>
-            <ButtonRow>
+            <EqualColumns>
                 {bounds.map((bound) => (
                     <Card key={bound} onPress={() => setEditedBound(bound)} style={styles.field}>
                         <View style={styles.text}>
@@ -47,7 +47,7 @@ export function DateRangeFields({ range, onChange }: DateRangeFieldsProps) {
                         <Icon name="calendar-outline" size={20} color="primary" />
                     </Card>
                 ))}
-            </ButtonRow>
+            </EqualColumns>
             {isAtMaxLength && (
                 <Notice
                     tone="neutral"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDistributorQuery } from '../../hooks/useDistributorQuery';
 import type { Report } from '../../services/schema.gen';
 import { formatRupees } from '../../utils/formatters';
-import { ButtonRow } from '../ButtonRow';
+import { EqualColumns } from '../EqualColumns';
 import { Card } from '../Card';
 import { IconCircle } from '../IconCircle';
 import { ListRow } from '../ListRow';
@@ -22,7 +22,7 @@ export function ReportView({ report }: { report: Report }) {
 
     return (
         <>
-            <ButtonRow>
+            <EqualColumns>
                 {comparedFigures.map((figure) => (
                     <StatTile
                         key={figure}
@@ -31,7 +31,7 @@ export function ReportView({ report }: { report: Report }) {
                         caption={<PeriodChange value={report[figure]} previousValue={previousPeriod[figure]} />}
                     />
                 ))}
-            </ButtonRow>
+            </EqualColumns>
             {scanCount > 0 ? (
                 <ScansCard report={report} />
             ) : (
@@ -44,7 +44,7 @@ export function ReportView({ report }: { report: Report }) {
                     />
                 </Card>
             )}
-            <ButtonRow>
+            <EqualColumns>
                 <StatTile
                     label={t('reports.pointsOutstanding')}
                     value={pointsOutstanding}
@@ -59,7 +59,7 @@ export function ReportView({ report }: { report: Report }) {
                     value={newMechanicCount}
                     caption={t('reports.newMechanicsCaption')}
                 />
-            </ButtonRow>
+            </EqualColumns>
             {topParts.length > 0 && <TopPartsCard parts={topParts} />}
             {topMechanics.length > 0 && <TopMechanicsCard mechanics={topMechanics} />}
         </>

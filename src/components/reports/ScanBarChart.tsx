@@ -15,6 +15,10 @@ const PLOT_HEIGHT = 120;
 const BAR_WIDTH_RATIO = 0.7;
 const MAX_BAR_WIDTH = 40;
 const MAX_LABELLED_BAR_COUNT = 7;
+const LABEL_HEIGHT = textVariants.caption.lineHeight;
+
+const axisTextProps = { variant: 'caption', color: 'textMuted', maxFontSizeMultiplier: 1 } as const;
+const weekdayFormat = { weekday: 'short', day: undefined, month: undefined, year: undefined } as const;
 
 interface ScanBarChartProps {
     buckets: ScanBucket[];
@@ -38,7 +42,9 @@ export function ScanBarChart({ buckets, selectedIndex, onSelect }: ScanBarChartP
         <View aria-hidden style={styles.chart}>
             <View style={styles.yAxis}>
                 {axisValues.map((value) => (
-                    <AxisLabel key={value} text={formatNumber(value)} />
+                    <Text key={value} {...axisTextProps}>
+                        {formatNumber(value)}
+                    </Text>
                 ))}
             </View>
             <View style={styles.fill}>
@@ -96,32 +102,25 @@ export function ScanBarChart({ buckets, selectedIndex, onSelect }: ScanBarChartP
 /** A weekday under each of a few bars; otherwise the first, middle and last dates. */
 function DateAxis({ buckets }: { buckets: ScanBucket[] }) {
     const { formatLocalDate } = useDateFormatter();
-    const labelsEveryBar = buckets.length <= MAX_LABELLED_BAR_COUNT;
-    const dates = labelsEveryBar
-        ? buckets.map(({ from }) => from)
-        : [buckets[0]?.from, buckets[Math.floor(buckets.length / 2)]?.from, buckets.at(-1)?.to];
-    const weekdayOnly = { weekday: 'short', day: undefined, month: undefined, year: undefined } as const;
+    const hasLabelPerBar = buckets.length <= MAX_LABELLED_BAR_COUNT;
+    const labels = hasLabelPerBar
+        ? buckets.map(({ from }) => ({ date: from, align: 'center' }) as const)
+        : ([
+              { date: buckets[0]?.from, align: 'left' },
+              { date: buckets[Math.floor(buckets.length / 2)]?.from, align: 'center' },
+              { date: buckets.at(-1)?.to, align: 'right' }
+          ] as const);
 
     return (
-        <View style={styles.xAxis}>
-            {dates.map((date) => (
-                <View key={date} style={labelsEveryBar && styles.centredLabel}>
-                    {date && <AxisLabel text={formatLocalDate(date, labelsEveryBar ? weekdayOnly : undefined)} />}
-                </View>
+        <View style={styles.columns}>
+            {labels.map(({ date, align }) => (
+                <Text key={date} {...axisTextProps} align={align} style={styles.fill}>
+                    {date && formatLocalDate(date, hasLabelPerBar ? weekdayFormat : undefined)}
+                </Text>
             ))}
         </View>
     );
 }
-
-function AxisLabel({ text }: { text: string }) {
-    return (
-        <Text variant="caption" color="textMuted" allowFontScaling={false}>
-            {text}
-        </Text>
-    );
-}
-
-const LABEL_HEIGHT = textVariants.caption.lineHeight;
 
 const styles = StyleSheet.create({
     chart: { flexDirection: 'row', gap: spacing.sm },
@@ -129,7 +128,5 @@ const styles = StyleSheet.create({
     yAxis: { height: PLOT_HEIGHT + LABEL_HEIGHT, alignItems: 'flex-end', justifyContent: 'space-between' },
     plot: { height: PLOT_HEIGHT, marginVertical: LABEL_HEIGHT / 2, overflow: 'hidden' },
     gridLines: { justifyContent: 'space-between' },
-    columns: { flexDirection: 'row' },
-    xAxis: { flexDirection: 'row', justifyContent: 'space-between' },
-    centredLabel: { flex: 1, alignItems: 'center' }
+    columns: { flexDirection: 'row' }
 });

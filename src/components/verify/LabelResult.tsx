@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { BatchSummary, Code, LaterAttempt } from '../../services/schema.gen';
 import { joinDetails } from '../../utils/formatters';
-import { formatShortCode } from '../../utils/labelCode';
 import { formatMechanicName } from '../../utils/mechanicName';
-import { CodeStatusPill } from '../batches/CodeStatusPill';
+import { CodeDetails } from '../batches/CodeDetails';
 import { DetailRow } from '../DetailRow';
 import { ListRow } from '../ListRow';
 import { Notice } from '../Notice';
-import { RowGroup } from '../RowGroup';
 import { ResultPanel } from './ResultPanel';
 
 const appearances = {
@@ -31,9 +29,28 @@ export function LabelResult({ batch, code, laterAttempts, onDismiss }: LabelResu
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { formatDateTime } = useDateFormatter();
-    const { shortCode, labelIndex, status, claimedBy, claimedAt } = code;
     const outcome = getOutcome(code, laterAttempts);
     const openMechanic = (mechanicId: string) => navigation.navigate('MechanicDetail', { mechanicId });
+
+    const batchRow = (
+        <DetailRow
+            label={t('batches.batch')}
+            value={batch.name}
+            onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}
+        />
+    );
+    const attemptRows = laterAttempts.map(({ mechanic, occurrenceCount, lastOccurredAt }) => (
+        <ListRow
+            key={mechanic.id}
+            title={formatMechanicName(mechanic.name, t)}
+            subtitle={joinDetails(t('verify.attemptCount', { count: occurrenceCount }), formatDateTime(lastOccurredAt))}
+            hasChevron
+            onPress={() => openMechanic(mechanic.id)}
+        />
+    ));
+    const noAttemptsRow = code.status !== 'unclaimed' && (
+        <DetailRow label={t('verify.laterAttempts')} value={t('verify.none')} />
+    );
 
     return (
         <ResultPanel
@@ -43,40 +60,12 @@ export function LabelResult({ batch, code, laterAttempts, onDismiss }: LabelResu
             onDismiss={onDismiss}
         >
             {outcome !== 'genuine' && <Notice tone="warning" message={t(`verify.${outcome}.message`)} />}
-            <RowGroup>
-                <DetailRow
-                    label={t('batches.batch')}
-                    value={batch.name}
-                    onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}
-                />
-                <DetailRow
-                    label={joinDetails(t('batches.labelNumber', { labelIndex }), formatShortCode(shortCode))}
-                    value={<CodeStatusPill status={status} />}
-                />
-                {claimedBy && (
-                    <DetailRow
-                        label={t('batches.claimedBy')}
-                        value={formatMechanicName(claimedBy.name, t)}
-                        onPress={() => openMechanic(claimedBy.id)}
-                    />
-                )}
-                {claimedAt && <DetailRow label={t('batches.claimedOn')} value={formatDateTime(claimedAt)} />}
-                {status !== 'unclaimed' && laterAttempts.length === 0 && (
-                    <DetailRow label={t('verify.laterAttempts')} value={t('verify.none')} />
-                )}
-                {laterAttempts.map(({ mechanic, occurrenceCount, lastOccurredAt }) => (
-                    <ListRow
-                        key={mechanic.id}
-                        title={formatMechanicName(mechanic.name, t)}
-                        subtitle={joinDetails(
-                            t('verify.attemptCount', { count: occurrenceCount }),
-                            formatDateTime(lastOccurredAt)
-                        )}
-                        hasChevron
-                        onPress={() => openMechanic(mechanic.id)}
-                    />
-                ))}
-            </RowGroup>
+            <CodeDetails
+                code={code}
+                rowsBefore={batchRow}
+                rowsAfter={attemptRows.length > 0 ? attemptRows : noAttemptsRow}
+                onOpenMechanic={openMechanic}
+            />
         </ResultPanel>
     );
 }

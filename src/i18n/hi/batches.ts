@@ -24,7 +24,7 @@ export const batches: Translation<typeof en.batches> = {
     voidedNotice: 'यह बैच रद्द है। इसके लेबल से अब पॉइंट नहीं मिलते और वे प्रिंट नहीं हो सकते।',
     actions: 'बैच के विकल्प',
     codes: 'कोड',
-    searchCodes: 'शॉर्ट कोड या लेबल नंबर',
+    searchCodes: 'लेबल का कोड या नंबर',
     codeStatus: { all: 'सभी', unclaimed: 'क्लेम बाकी', claimed: 'क्लेम हुआ', voided: 'रद्द' },
     noCodesWithStatus: 'इस बैच में ऐसा कोई कोड नहीं है।',
     labelNumber: 'लेबल {{labelIndex}}',

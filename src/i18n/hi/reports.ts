@@ -26,7 +26,7 @@ export const reports: Translation<typeof en.reports> = {
     chart: {
         title: 'रोज़ के स्कैन',
         total: 'कुल {{scanCount, number}}',
-        weekly: 'हर पट्टी एक हफ़्ते का रोज़ का औसत है।',
+        weekly: 'हर पट्टी उस हफ़्ते का रोज़ाना औसत दिखाती है।',
         earlier: 'पिछली तारीखें',
         later: 'अगली तारीखें'
     },

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { PartField } from '../../components/batches/PartField';
 import { PointsAtStake } from '../../components/batches/PointsAtStake';
-import { ButtonRow } from '../../components/ButtonRow';
+import { EqualColumns } from '../../components/EqualColumns';
 import { FormScreen } from '../../components/FormScreen';
 import { TextField } from '../../components/TextField';
 import { useToast } from '../../contexts/ToastContext';
@@ -64,7 +64,7 @@ export function NewBatchScreen({ navigation, route }: StackScreenProps<'NewBatch
                 errorMessage={formState.errors.partId?.message}
                 onPress={() => navigation.navigate('PartPicker')}
             />
-            <ButtonRow>
+            <EqualColumns>
                 <TextField
                     form={form}
                     name="pointsEach"
@@ -81,7 +81,7 @@ export function NewBatchScreen({ navigation, route }: StackScreenProps<'NewBatch
                     placeholder={t('batches.form.range', { max: MAX_QUANTITY })}
                     keyboardType="number-pad"
                 />
-            </ButtonRow>
+            </EqualColumns>
             <PointsAtStake size={size} />
             <TextField
                 form={form}

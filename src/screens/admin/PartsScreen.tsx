@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { EqualColumns } from '../../components/EqualColumns';
 import { PartBrowser } from '../../components/parts/PartBrowser';
 import { useSearch } from '../../hooks/useSearch';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -11,7 +11,7 @@ export function PartsScreen({ navigation }: StackScreenProps<'Parts'>) {
     const search = useSearch();
 
     const footer = (
-        <ButtonRow>
+        <EqualColumns>
             <Button
                 label={t('parts.import.action')}
                 icon="document-text-outline"
@@ -19,7 +19,7 @@ export function PartsScreen({ navigation }: StackScreenProps<'Parts'>) {
                 onPress={() => navigation.navigate('ImportParts')}
             />
             <Button label={t('parts.new')} icon="add" onPress={() => navigation.navigate('NewPart')} />
-        </ButtonRow>
+        </EqualColumns>
     );
 
     return (

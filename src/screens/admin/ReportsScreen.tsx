@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ButtonRow } from '../../components/ButtonRow';
+import { EqualColumns } from '../../components/EqualColumns';
 import { ChipGroup } from '../../components/ChipGroup';
 import { IconButton } from '../../components/IconButton';
 import { ListSkeleton } from '../../components/ListSkeleton';
@@ -54,10 +54,10 @@ export function ReportsScreen() {
 function ReportSkeleton() {
     return (
         <>
-            <ButtonRow>
+            <EqualColumns>
                 <Skeleton height={94} radius={radii.card} />
                 <Skeleton height={94} radius={radii.card} />
-            </ButtonRow>
+            </EqualColumns>
             <Skeleton height={272} radius={radii.card} />
             <ListSkeleton itemCount={3} />
         </>

@@ -1,8 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BarChart } from 'react-native-gifted-charts';
 
 import { topMechanic } from '../../../../dev/api/fixtures/accounts';
 import { report } from '../../../../dev/api/fixtures/reports';
 import { replyWithError } from '../../../../dev/api/replies';
+import { ScanBarChart } from '../../../components/reports/ScanBarChart';
 import { countDaysBetween } from '../../../utils/localDate';
 import { pressButton, pressControl } from '../../support/actions';
 import { openFromMore } from '../../support/inventoryActions';
@@ -14,6 +16,8 @@ async function renderReports(fields = {}) {
     await screen.findByText('Points issued');
     return { ...app, getRanges: () => app.api.getRequests('GET /admin/reports').map(({ query }) => query) };
 }
+
+afterEach(() => jest.useRealTimers());
 
 it('shows the totals, the top parts and the top mechanics', async () => {
     await renderReports();
@@ -53,6 +57,19 @@ it('requests the picked dates', async () => {
     await app.selectDate('2025-06-30');
 
     await waitFor(() => expect(app.getRanges().at(-1)).toEqual({ from: '2025-04-01', to: '2025-06-30' }));
+});
+
+it('fits one bar per day into the measured width', async () => {
+    await renderReports();
+    // BarChart starts a timeout that it never clears.
+    jest.useFakeTimers();
+    const plot = screen.UNSAFE_getByType(ScanBarChart).find(({ props }) => props.onLayout);
+
+    fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 280 } } });
+
+    const { data, barWidth, spacing } = screen.UNSAFE_getByType(BarChart).props;
+    expect(data.map(({ value }) => value)).toEqual(report.scansPerDay.map(({ scanCount }) => scanCount));
+    expect(data.length * (barWidth + spacing)).toBeCloseTo(280);
 });
 
 it('steps from the highest day to the next one', async () => {
