@@ -3,6 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import '../../i18n/i18n';
+import { DependenciesContext } from '../../contexts/DependenciesContext';
 import { ThemeProvider } from '../../contexts/ThemeContext';
 import { ToastProvider } from '../../contexts/ToastContext';
 import { DeviceDatePicker } from '../../platform/datePicker';
@@ -56,11 +57,13 @@ it('reports only the date that is confirmed with Done on iOS', async () => {
     jest.replaceProperty(Platform, 'OS', 'ios');
     const onSelect = jest.fn();
     render(
-        <ThemeProvider>
-            <ToastProvider>
-                <DeviceDatePicker value="2027-01-08" onSelect={onSelect} />
-            </ToastProvider>
-        </ThemeProvider>
+        <DependenciesContext value={{ setNativeColorScheme: jest.fn() }}>
+            <ThemeProvider>
+                <ToastProvider>
+                    <DeviceDatePicker value="2027-01-08" onSelect={onSelect} />
+                </ToastProvider>
+            </ThemeProvider>
+        </DependenciesContext>
     );
     await screen.findByText('Pick a date');
 

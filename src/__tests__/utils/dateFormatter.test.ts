@@ -28,11 +28,11 @@ it('formats a local date without shifting it in a zone behind UTC', () => {
 });
 
 it('rounds an upcoming time up to the minute', () => {
-    expect(formatter.formatUpcomingTime('2027-01-08T09:44:10+05:30')).toMatch(/^9:45\sam$/);
+    expect(normalizeSpaces(formatter.formatUpcomingTime('2027-01-08T09:44:10+05:30'))).toBe('9:45 am');
 });
 
 it('adds the date to an upcoming time on a later day', () => {
-    expect(formatter.formatUpcomingTime('2027-01-09T09:00:00+05:30')).toMatch(/^9 Jan, 9:00\sam$/);
+    expect(normalizeSpaces(formatter.formatUpcomingTime('2027-01-09T09:00:00+05:30'))).toBe('9 Jan, 9:00 am');
 });
 
 it.each([

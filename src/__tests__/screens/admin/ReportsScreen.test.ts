@@ -10,14 +10,15 @@ import { pressButton, pressControl } from '../../support/actions';
 import { openFromMore } from '../../support/inventoryActions';
 import { renderApp } from '../../support/renderApp';
 
+// The real BarChart starts a timeout that it never clears, which would fire after the test.
+jest.mock('react-native-gifted-charts', () => ({ BarChart: 'BarChart' }));
+
 async function renderReports(fields = {}) {
     const app = await renderApp({ role: 'admin', replies: { 'GET /admin/reports': { ...report, ...fields } } });
     await openFromMore('Reports');
     await screen.findByText('Points issued');
     return { ...app, getRanges: () => app.api.getRequests('GET /admin/reports').map(({ query }) => query) };
 }
-
-afterEach(() => jest.useRealTimers());
 
 it('shows the totals, the top parts and the top mechanics', async () => {
     await renderReports();
@@ -61,8 +62,6 @@ it('requests the picked dates', async () => {
 
 it('fits one bar per day into the measured width', async () => {
     await renderReports();
-    // BarChart starts a timeout that it never clears.
-    jest.useFakeTimers();
     const plot = screen.UNSAFE_getByType(ScanBarChart).find(({ props }) => props.onLayout);
 
     fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 280 } } });
