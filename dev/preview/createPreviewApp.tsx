@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { v4 as generateUuid } from 'uuid';
+import { v7 as generateUuid } from 'uuid';
 
 import { App } from '../../src/App';
 import type { AppDependencies } from '../../src/platform/dependencies';

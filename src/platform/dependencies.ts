@@ -14,7 +14,7 @@ export interface AppDependencies {
     fetch: (request: Request) => Promise<Response>;
     createWebSocket: (url: string) => WebSocket;
     networkMonitor: NetworkMonitor;
-    /** Returns a random UUID. */
+    /** Returns a UUIDv7. Idempotency keys that ascend with time share pages of the server's index. */
     generateId: () => string;
     tokenStorage: TokenStorage;
     pushService: PushService;

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { getRandomValues } from 'expo-crypto';
 import { AccessibilityInfo, Appearance, Linking, Share } from 'react-native';
-import { v4 as generateUuid } from 'uuid';
+import { v7 as generateUuid } from 'uuid';
 import { createBlePrinterTransport } from './ble/blePrinterTransport';
 import { deviceCamera } from './camera';
 import { DeviceDatePicker } from './datePicker';
