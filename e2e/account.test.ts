@@ -30,7 +30,7 @@ it('locks sign-in at the fifth wrong PIN', async () => {
 
     await submitSignIn({ mobile, pin: '000000' });
 
-    expect(await screen.findByText(/Too many wrong PINs. Try again at/)).toBeVisible();
+    expect(await screen.findByText(/Too many wrong PINs. Try again after/)).toBeVisible();
 });
 
 it('keeps this phone signed in after a PIN change that revokes the earlier token', async () => {

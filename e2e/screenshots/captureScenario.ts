@@ -90,6 +90,8 @@ export async function captureScenario(browser: Browser, { appUrl, apiBaseUrl }: 
         errorMessages.add(error.message);
         await saveScreenshot('failed');
     } finally {
+        // Removing the routes would otherwise send a withheld write to the dev server.
+        await page.goto('about:blank');
         await page.unrouteAll({ behavior: 'ignoreErrors' });
         await page.close();
     }

@@ -21,9 +21,9 @@ export function formatRupees(paise: number): string {
     return `₹${numberFormat.format(paise / PAISE_PER_RUPEE)}`;
 }
 
-/** Splits a ten-digit number into two groups of five, and returns any other number unchanged. */
+/** Splits a ten-digit number into two groups of five that stay on one line, and returns any other number unchanged. */
 export function formatMobile(mobile: string): string {
-    return mobile.replace(/^(\d{5})(\d{5})$/, '$1 $2');
+    return mobile.replace(/^(\d{5})(\d{5})$/, '$1\u00A0$2');
 }
 
 /** Joins the parts of a subtitle that are present. */

@@ -47,7 +47,7 @@ var hindiTranslation = translation{
 			body:  "{points} आपके वॉलेट में वापस आ गए हैं।",
 		},
 		model.NotificationReferralBonus: {
-			title: "रेफ़र बोनस",
+			title: "रेफ़रल बोनस",
 			body:  "{name} ने पहला स्कैन किया। आपको {points} मिले।",
 		},
 		model.NotificationPointsAdjusted: {

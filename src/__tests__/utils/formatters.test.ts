@@ -1,7 +1,11 @@
-import { formatNumber, formatRupees, formatSignedNumber, getInitials } from '../../utils/formatters';
+import { formatMobile, formatNumber, formatRupees, formatSignedNumber, getInitials } from '../../utils/formatters';
 
 it('groups digits in lakhs', () => {
     expect(formatNumber(1234567)).toBe('12,34,567');
+});
+
+it('groups a mobile with a non-breaking space', () => {
+    expect(formatMobile('9876543210')).toBe('98765\u00A043210');
 });
 
 it.each([

@@ -1,10 +1,10 @@
-import { useCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../contexts/ToastContext';
 import { useUpdateSettingsMutation } from '../../hooks/settings/useSettings';
 import { useErrorDescriber } from '../../hooks/useErrorDescriber';
 import type { Settings } from '../../services/schema.gen';
+import { getDeviceTimeZone } from '../../utils/deviceTimeZone';
 import { BottomSheet } from '../BottomSheet';
 import { OptionSheet } from '../OptionSheet';
 
@@ -16,7 +16,7 @@ export function TimeZoneSheet({ settings, onClose }: { settings: Settings; onClo
     const { showSuccess, showError } = useToast();
     const describeError = useErrorDescriber();
     const updateMutation = useUpdateSettingsMutation();
-    const deviceTimeZone = useCalendars()[0].timeZone ?? settings.timeZone;
+    const deviceTimeZone = getDeviceTimeZone() ?? settings.timeZone;
     const timeZones = [...new Set([settings.timeZone, deviceTimeZone, ...REGIONAL_TIME_ZONES])];
 
     function saveTimeZone(timeZone: string) {

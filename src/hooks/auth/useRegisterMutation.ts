@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { getCalendars } from 'expo-localization';
 
 import { useApiClient } from '../../contexts/ApiContext';
 import { useDependencies } from '../../contexts/DependenciesContext';
@@ -8,6 +7,7 @@ import { useSessionStore } from '../../contexts/SessionContext';
 import { registerAccount } from '../../services/auth.service';
 import { requestPushToken } from '../../services/pushToken';
 import type { RegisterRequest } from '../../services/schema.gen';
+import { getDeviceTimeZone } from '../../utils/deviceTimeZone';
 
 /** Resolves to the new user. The first account receives a token and is signed in at once. */
 export function useRegisterMutation() {
@@ -19,7 +19,7 @@ export function useRegisterMutation() {
     return useMutation({
         mutationFn: async (request: RegisterRequest) => {
             const pushToken = await requestPushToken(pushService);
-            const timeZone = getCalendars()[0].timeZone ?? undefined;
+            const timeZone = getDeviceTimeZone();
             const { user, sessionToken } = await registerAccount(api, { ...request, pushToken, timeZone, language });
             if (sessionToken) {
                 await startSession({ user, sessionToken });

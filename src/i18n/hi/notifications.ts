@@ -30,7 +30,7 @@ export const notifications: Translation<typeof en.notifications> = {
         claim_created: { title: 'नया क्लेम', body: '{{name}} ने {{points}} क्लेम किए।' },
         claim_paid: { title: 'क्लेम का पेमेंट हुआ', body: 'आपके {{points}} के क्लेम का पेमेंट हो गया।' },
         claim_rejected: { title: 'क्लेम नामंज़ूर हुआ', body: '{{points}} आपके वॉलेट में वापस आ गए हैं।' },
-        referral_bonus: { title: 'रेफ़र बोनस', body: '{{name}} ने पहला स्कैन किया। आपको {{points}} मिले।' },
+        referral_bonus: { title: 'रेफ़रल बोनस', body: '{{name}} ने पहला स्कैन किया। आपको {{points}} मिले।' },
         points_adjusted: {
             title: 'बैलेंस बदला गया',
             body: 'डिस्ट्रीब्यूटर ने {{points}} जोड़े।',

@@ -64,7 +64,7 @@ export const print: Translation<typeof en.print> = {
             message: 'प्रिंट के लिए फ़ोन में Bluetooth Low Energy चाहिए। किसी दूसरे फ़ोन पर साइन इन करें।'
         },
         permission_denied: {
-            title: 'ब्लूटूथ की अनुमति दें',
+            title: 'ब्लूटूथ की इजाज़त दें',
             message:
                 'Pinion को यह सिर्फ़ प्रिंटर से जुड़ने के लिए चाहिए। सेटिंग में इसका नाम ब्लूटूथ या आस-पास के डिवाइस है, और पुराने फ़ोन में लोकेशन।'
         },

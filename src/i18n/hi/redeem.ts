@@ -17,7 +17,7 @@ export const redeem: Translation<typeof en.redeem> = {
     addUpi: 'UPI जोड़ें',
     upi: 'UPI',
     payment: 'पेमेंट',
-    status: 'स्थिति',
+    status: 'स्टेटस',
     youReceive: 'आपको मिलेंगे',
     thisClaim: 'यह क्लेम',
     remainingBalance: 'वॉलेट में बचेंगे',

@@ -238,7 +238,7 @@ describe('a typed code', () => {
             replyWithError(429, 'short_code_blocked', { retryAt: '2099-01-05T04:30:00Z' })
         );
         await submitShortCode('7KQ2-M4XB');
-        await screen.findByText(/type again at 5 Jan,? 2099, 10:00\sam/);
+        await screen.findByText(/type again after 5 Jan,? 2099, 10:00\sam/);
         await pressButton('Scan another');
         await app.scanCode(LABEL_PAYLOAD);
 
