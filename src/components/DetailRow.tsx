@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -12,13 +13,19 @@ interface DetailRowProps {
 }
 
 export function DetailRow({ label, value, onPress }: DetailRowProps) {
+    const hasLargeText = useHasLargeText();
+    const rowStyle = [styles.row, hasLargeText ? styles.stacked : styles.inline];
     const content = (
         <>
-            <Text variant="detail" color="textMuted" style={styles.label}>
+            <Text variant="detail" color="textMuted" style={!hasLargeText && styles.inlineLabel}>
                 {label}
             </Text>
             {typeof value === 'string' ? (
-                <Text variant="bodyStrong" color={onPress ? 'primary' : 'text'} align="right" style={styles.value}>
+                <Text
+                    variant="bodyStrong"
+                    color={onPress ? 'primary' : 'text'}
+                    style={!hasLargeText && styles.inlineValue}
+                >
                     {value}
                 </Text>
             ) : (
@@ -28,24 +35,19 @@ export function DetailRow({ label, value, onPress }: DetailRowProps) {
     );
 
     if (!onPress) {
-        return <View style={styles.row}>{content}</View>;
+        return <View style={rowStyle}>{content}</View>;
     }
     return (
-        <Touchable onPress={onPress} style={styles.row}>
+        <Touchable onPress={onPress} style={rowStyle}>
             {content}
         </Touchable>
     );
 }
 
 const styles = StyleSheet.create({
-    row: {
-        minHeight: sizes.touchTarget,
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        gap: spacing.lg,
-        paddingVertical: spacing.sm
-    },
-    label: { maxWidth: '60%' },
-    value: { flex: 1, minWidth: 0 }
+    row: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
+    stacked: { alignItems: 'flex-start' },
+    inline: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.lg },
+    inlineLabel: { maxWidth: '60%' },
+    inlineValue: { flex: 1, minWidth: 0, textAlign: 'right' }
 });

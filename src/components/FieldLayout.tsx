@@ -20,7 +20,7 @@ export function FieldLayout({ label, labelAction, hint, errorMessage, children }
     return (
         <View style={styles.field}>
             <View style={[styles.labelRow, labelAction ? styles.labelRowWithAction : null]}>
-                <Text variant="label" style={styles.text}>
+                <Text variant="label" style={styles.label}>
                     {label}
                 </Text>
                 {labelAction}
@@ -45,8 +45,9 @@ export function FieldLayout({ label, labelAction, hint, errorMessage, children }
 
 const styles = StyleSheet.create({
     field: { gap: 6 },
-    labelRow: { flexDirection: 'row', alignItems: 'center' },
+    labelRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
     labelRowWithAction: { marginVertical: -14 },
+    label: { flexGrow: 1 },
     error: { flexDirection: 'row', gap: spacing.xs },
     text: { flex: 1 }
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../constants/theme';
+import { COMPACT_FONT_SCALE } from '../constants/typography';
 import { Logo } from './Logo';
 import { Text } from './Text';
 
@@ -17,10 +18,21 @@ export function HeroTitle({ caption, title, action }: HeroTitleProps) {
         <View style={styles.row}>
             <Logo size={40} />
             <View style={styles.text}>
-                <Text variant="detail" color="onHeaderMuted" numberOfLines={1}>
+                <Text
+                    variant="detail"
+                    color="onHeaderMuted"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                >
                     {caption}
                 </Text>
-                <Text variant="heading" color="onHeader" role="heading" numberOfLines={1}>
+                <Text
+                    variant="heading"
+                    color="onHeader"
+                    role="heading"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                >
                     {title}
                 </Text>
             </View>

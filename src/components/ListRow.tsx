@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, type ColorToken } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -28,10 +29,11 @@ export function ListRow({
     hasChevron,
     isFlush
 }: ListRowProps) {
+    const hasLargeText = useHasLargeText();
     const rowStyle = [styles.row, !isFlush && styles.padded];
     const content = (
         <>
-            {leading}
+            {!hasLargeText && leading}
             <View style={styles.text}>
                 <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
                     {title}
@@ -41,8 +43,9 @@ export function ListRow({
                         {subtitle}
                     </Text>
                 ) : null}
+                {hasLargeText && <View style={styles.stackedTrailing}>{trailing}</View>}
             </View>
-            {trailing}
+            {!hasLargeText && trailing}
             {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
         </>
     );
@@ -60,5 +63,6 @@ export function ListRow({
 const styles = StyleSheet.create({
     row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     padded: { paddingVertical: spacing.md },
-    text: { flex: 1 }
+    text: { flex: 1 },
+    stackedTrailing: { alignSelf: 'flex-end' }
 });

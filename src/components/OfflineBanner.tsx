@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../constants/theme';
+import { COMPACT_FONT_SCALE } from '../constants/typography';
 import { useTheme } from '../contexts/ThemeContext';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useDateFormatter } from '../hooks/useDateFormatter';
@@ -20,7 +21,7 @@ export function OfflineBanner({ dataUpdatedAt }: { dataUpdatedAt?: number }) {
     return (
         <View role="alert" style={[styles.banner, { backgroundColor: colors.warningTint }]}>
             <Icon name="cloud-offline-outline" size={18} color="warning" />
-            <Text variant="label" color="warning" style={styles.text}>
+            <Text variant="label" color="warning" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.text}>
                 {dataUpdatedAt
                     ? t('common.offlineWithAge', { age: formatAge(dataUpdatedAt, now) })
                     : t('common.offline')}

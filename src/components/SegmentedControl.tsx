@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, shadows, sizes, spacing } from '../constants/theme';
+import { COMPACT_FONT_SCALE } from '../constants/typography';
 import { useTheme } from '../contexts/ThemeContext';
 import { playHaptic } from '../utils/haptics';
 import type { SelectionProps } from './selection';
@@ -48,7 +49,7 @@ export function SegmentedControl<Value extends string | number>({
                                 variant={options.length > 3 ? 'captionStrong' : 'label'}
                                 color={isSelected ? tokens.selectedText : tokens.text}
                                 align="center"
-                                maxFontSizeMultiplier={1.3}
+                                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                             >
                                 {label}
                             </Text>

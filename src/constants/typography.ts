@@ -27,6 +27,9 @@ export const fontFamilies = {
 /** Vowel signs above and below the headline are clipped at a smaller ratio. */
 export const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
 
+/** The largest system font scale at which text fits beside other content on a 360 dp screen. */
+export const COMPACT_FONT_SCALE = 1.3;
+
 export const textVariants = {
     display: { fontSize: 40, lineHeight: 48, weight: 'bold', letterSpacing: -1 },
     title: { fontSize: 24, lineHeight: 32, weight: 'bold', letterSpacing: -0.4 },

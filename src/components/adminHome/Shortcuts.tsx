@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Card } from '../Card';
 import { IconCircle } from '../IconCircle';
 import { Text } from '../Text';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 const shortcuts = [
     { name: 'newBatch', icon: 'add', screen: 'NewBatch' },
@@ -19,7 +18,7 @@ const shortcuts = [
 export function Shortcuts() {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const flexBasis = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
+    const flexBasis = useHasLargeText() ? '100%' : '40%';
 
     return (
         <View style={styles.grid}>

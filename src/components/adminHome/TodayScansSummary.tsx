@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { textVariants } from '../../constants/typography';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { DailyScanCount, Summary } from '../../services/schema.gen';
 import { formatNumber } from '../../utils/formatters';
 import { Icon } from '../Icon';
@@ -17,6 +18,7 @@ const MAX_BAR_HEIGHT = 56;
 export function TodayScansSummary({ summary, isLoading }: { summary: Summary | undefined; isLoading: boolean }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const hasLargeText = useHasLargeText();
 
     return (
         <Touchable onPress={() => navigation.navigate('TodayScans')} style={styles.summary}>
@@ -35,7 +37,7 @@ export function TodayScansSummary({ summary, isLoading }: { summary: Summary | u
                     </Text>
                 )}
             </View>
-            {summary && <WeekBars scansPerDay={summary.scansPerDay} />}
+            {summary && !hasLargeText && <WeekBars scansPerDay={summary.scansPerDay} />}
         </Touchable>
     );
 }

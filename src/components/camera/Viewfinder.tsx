@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { spacing } from '../../constants/theme';
+import { COMPACT_FONT_SCALE } from '../../constants/typography';
 import { useIsOffline } from '../../contexts/ApiContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -51,7 +52,7 @@ export function Viewfinder({ shape, hint, isChecking }: ViewfinderProps) {
                         variant="bodyStrong"
                         color="onHeader"
                         align="center"
-                        maxFontSizeMultiplier={1.3}
+                        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                         style={styles.hintText}
                     >
                         {isChecking ? t('camera.checking') : hint}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { TabScreenProps } from '../../navigation/routes';
 import { Card } from '../Card';
 import { IconCircle } from '../IconCircle';
@@ -23,6 +24,7 @@ export function HomeShortcuts() {
     const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
     const { width, fontScale } = useWindowDimensions();
     const isSingleRow = width >= SINGLE_ROW_MIN_WIDTH * fontScale;
+    const flexBasis = useHasLargeText() ? '100%' : '40%';
 
     return (
         <View style={styles.grid}>
@@ -30,12 +32,10 @@ export function HomeShortcuts() {
                 <Card
                     key={route}
                     onPress={() => navigation.navigate(route)}
-                    style={isSingleRow ? styles.quarterTile : styles.halfTile}
+                    style={isSingleRow ? styles.quarterTile : [styles.wideTile, { flexBasis }]}
                 >
                     <IconCircle icon={icon} size={isSingleRow ? 44 : 38} />
-                    <Text variant={isSingleRow ? 'captionStrong' : 'label'} maxFontSizeMultiplier={1.5}>
-                        {t(labelKey)}
-                    </Text>
+                    <Text variant={isSingleRow ? 'captionStrong' : 'label'}>{t(labelKey)}</Text>
                 </Card>
             ))}
         </View>
@@ -45,9 +45,8 @@ export function HomeShortcuts() {
 const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     quarterTile: { flex: 1, alignItems: 'center', gap: 6, paddingHorizontal: 0, paddingVertical: spacing.md },
-    halfTile: {
+    wideTile: {
         flexGrow: 1,
-        flexBasis: '40%',
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { shadows, spacing } from '../../constants/theme';
+import { COMPACT_FONT_SCALE } from '../../constants/typography';
 import { useTheme } from '../../contexts/ThemeContext';
 import { getTextStyle } from '../../utils/textStyle';
 import { Card } from '../Card';
@@ -35,7 +36,7 @@ export function StatisticsCard({ statistics, isRaised }: StatisticsCardProps) {
                                 variant="figure"
                                 align="center"
                                 isTabular
-                                maxFontSizeMultiplier={1.3}
+                                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                                 // The label's script selects the font, so that a number and a Hindi phrase share a baseline.
                                 style={{ fontFamily: getTextStyle('figure', label).fontFamily }}
                             >
@@ -43,7 +44,7 @@ export function StatisticsCard({ statistics, isRaised }: StatisticsCardProps) {
                             </Text>
                         )}
                     </View>
-                    <Text variant="detail" color="textMuted" align="center" maxFontSizeMultiplier={1.5}>
+                    <Text variant="detail" color="textMuted" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                         {label}
                     </Text>
                 </View>

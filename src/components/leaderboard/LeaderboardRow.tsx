@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { COMPACT_FONT_SCALE } from '../../constants/typography';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { formatNumber } from '../../utils/formatters';
 import { Avatar } from '../Avatar';
 import { Text } from '../Text';
-
-/** Above this system font scale, the name needs the avatar's width. */
-const MAX_FONT_SCALE_WITH_AVATAR = 1.3;
 
 interface LeaderboardRowProps {
     name: string;
@@ -20,22 +19,25 @@ interface LeaderboardRowProps {
 
 export function LeaderboardRow({ name, rank, points, subtitle, isOwn }: LeaderboardRowProps) {
     const { t } = useTranslation();
-    const { fontScale } = useWindowDimensions();
+    const hasLargeText = useHasLargeText();
 
     return (
         <View accessible style={styles.row}>
             <Text variant="label" color={isOwn ? 'text' : 'textMuted'} isTabular style={styles.rank}>
                 {rank ? formatNumber(rank) : '–'}
             </Text>
-            {fontScale <= MAX_FONT_SCALE_WITH_AVATAR && (
-                <Avatar name={name} size={40} fill={isOwn ? 'accent' : undefined} />
-            )}
+            {!hasLargeText && <Avatar name={name} size={40} fill={isOwn ? 'accent' : undefined} />}
             <View style={styles.text}>
                 <Text variant="bodyStrong" numberOfLines={1}>
                     {isOwn ? t('leaderboard.you') : name}
                 </Text>
                 {subtitle ? (
-                    <Text variant="detail" color="textMuted" numberOfLines={isOwn ? 3 : 1}>
+                    <Text
+                        variant="detail"
+                        color="textMuted"
+                        numberOfLines={isOwn ? 3 : 1}
+                        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                    >
                         {subtitle}
                     </Text>
                 ) : null}

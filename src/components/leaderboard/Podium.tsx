@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
+import { COMPACT_FONT_SCALE } from '../../constants/typography';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { LeaderboardEntry } from '../../services/schema.gen';
 import { formatNumber, getInitials, joinDetails } from '../../utils/formatters';
@@ -72,10 +73,22 @@ function PodiumCaption({ entry: { name, points }, isOwn }: { entry: LeaderboardE
     const { t } = useTranslation();
     return (
         <>
-            <Text variant="label" color="onHeader" align="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text
+                variant="label"
+                color="onHeader"
+                align="center"
+                numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
                 {isOwn ? t('leaderboard.you') : abbreviateName(name)}
             </Text>
-            <Text variant="detail" color="onHeaderMuted" align="center" isTabular maxFontSizeMultiplier={1.3}>
+            <Text
+                variant="detail"
+                color="onHeaderMuted"
+                align="center"
+                isTabular
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
                 {formatNumber(points)}
             </Text>
         </>

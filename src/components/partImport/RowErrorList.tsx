@@ -71,6 +71,6 @@ function AffectedCell({ rowError: { rowNumber, field, value } }: { rowError: Row
 
 const styles = StyleSheet.create({
     cause: { gap: 2, paddingVertical: spacing.md },
-    cell: { flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.md },
-    value: { flex: 1 }
+    cell: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, paddingVertical: spacing.md },
+    value: { flexGrow: 1 }
 });

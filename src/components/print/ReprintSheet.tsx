@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { spacing } from '../../constants/theme';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { LabelRange } from '../../printing/printRange';
 import { createWholeNumberSchema } from '../../utils/validation';
+import { EqualColumns } from '../EqualColumns';
 import { FormSheet } from '../FormSheet';
 import { Notice } from '../Notice';
 import { TextField } from '../TextField';
@@ -46,30 +45,21 @@ export function ReprintSheet({ printedCount, onReprint, onClose }: ReprintSheetP
                 title={t('print.reprint.warningTitle')}
                 message={t('print.reprint.warningMessage')}
             />
-            <View style={styles.fields}>
-                <View style={styles.field}>
-                    <TextField
-                        form={form}
-                        name="firstLabelIndex"
-                        nextField="lastLabelIndex"
-                        label={t('print.reprint.firstLabel')}
-                        keyboardType="number-pad"
-                    />
-                </View>
-                <View style={styles.field}>
-                    <TextField
-                        form={form}
-                        name="lastLabelIndex"
-                        label={t('print.reprint.lastLabel')}
-                        keyboardType="number-pad"
-                    />
-                </View>
-            </View>
+            <EqualColumns>
+                <TextField
+                    form={form}
+                    name="firstLabelIndex"
+                    nextField="lastLabelIndex"
+                    label={t('print.reprint.firstLabel')}
+                    keyboardType="number-pad"
+                />
+                <TextField
+                    form={form}
+                    name="lastLabelIndex"
+                    label={t('print.reprint.lastLabel')}
+                    keyboardType="number-pad"
+                />
+            </EqualColumns>
         </FormSheet>
     );
 }
-
-const styles = StyleSheet.create({
-    fields: { flexDirection: 'row', gap: spacing.md },
-    field: { flex: 1 }
-});

@@ -81,7 +81,7 @@ function EarnedPoints({ points }: { points: number }) {
                     </View>
                 </View>
             </View>
-            <Text variant="display" color="onHeader" role="heading" align="center">
+            <Text variant="display" color="onHeader" role="heading" align="center" maxFontSizeMultiplier={1}>
                 {t('scan.earnedPoints', { count: points })}
             </Text>
         </Animated.View>

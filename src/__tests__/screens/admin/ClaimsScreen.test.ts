@@ -5,6 +5,7 @@ import { openClaim } from '../../../../dev/api/fixtures/ledger';
 import { loseResponse, neverRespond, replyWithError, replyWithPages } from '../../../../dev/api/replies';
 import { fillField, pressButton, pressControl } from '../../support/actions';
 import { submitClaimRejection, submitPayment } from '../../support/adminActions';
+import { setPhoneDisplay } from '../../support/display';
 import { renderApp } from '../../support/renderApp';
 
 const PAY_ROUTE = 'POST /admin/claims/{id}/pay';
@@ -19,6 +20,17 @@ async function showClaim(changes = {}) {
     await screen.findByText('Anil Kadam');
     return app;
 }
+
+it.each([
+    [1, /^AKAnil Kadam.*₹1,250/],
+    [2, /^Anil Kadam.*₹1,250/]
+])('keeps the name and amount, and the avatar where it fits, at font scale %d', async (fontScale, expected) => {
+    setPhoneDisplay({ fontScale });
+
+    await showClaim();
+
+    expect(screen.getByRole('button', { name: /Anil Kadam/ })).toHaveTextContent(expected);
+});
 
 it.each([
     ['Paid', 'Paid in cash at the counter'],
