@@ -31,7 +31,7 @@ export interface FakePrinterSettings {
     bytesPerSecond: number | null;
 }
 
-export interface FakePrinterState extends FakePrinterSettings {
+interface FakePrinterState extends FakePrinterSettings {
     /** The number of scans and connection attempts. */
     requestCount: number;
     /** The printed paper, split after each cut line. */

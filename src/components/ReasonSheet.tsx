@@ -1,14 +1,14 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useValidatedForm } from '../hooks/useValidatedForm';
 import { createOptionalTextSchema, createRequiredTextSchema, maxLengths } from '../utils/validation';
 import { FormSheet } from './FormSheet';
 import { TextField } from './TextField';
 
-const requiredSchema = z.object({ reason: createRequiredTextSchema(maxLengths.reason) });
-const optionalSchema = z.object({ reason: createOptionalTextSchema(maxLengths.note) });
+const requiredSchema = v.object({ reason: createRequiredTextSchema(maxLengths.reason) });
+const optionalSchema = v.object({ reason: createOptionalTextSchema(maxLengths.note) });
 
 interface ReasonSheetProps extends PropsWithChildren {
     title: string;

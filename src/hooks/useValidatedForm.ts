@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import type { ZodType } from 'zod';
+import type { GenericSchema } from 'valibot';
 
 import { ApiError, type ApiErrorCode } from '../services/apiError';
 import { playHaptic } from '../utils/haptics';
@@ -26,7 +26,7 @@ export interface FormSubmission {
 }
 
 interface ValidatedFormOptions<Input, Output> {
-    schema: ZodType<Output, Input>;
+    schema: GenericSchema<Input, Output>;
     defaultValues: NoInfer<Input & DefaultValues<Input>>;
     onSubmit: (values: Output) => unknown;
 }
@@ -39,7 +39,7 @@ export function useValidatedForm<Input extends FieldValues, Output extends Field
 }: ValidatedFormOptions<Input, Output>) {
     const { t } = useTranslation();
     const describeError = useErrorDescriber();
-    const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+    const form = useForm<Input, unknown, Output>({ resolver: valibotResolver(schema), defaultValues });
     const { isDirty, isSubmitSuccessful } = form.formState;
 
     function getFieldErrors(error: ApiError): [name: string, message: string][] {

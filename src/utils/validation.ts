@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { i18n } from '../i18n/i18n';
 
@@ -37,30 +37,47 @@ export function parsePaise(text: string): number | undefined {
 // Each message is a function, so that it is translated when the error occurs.
 
 export function createOptionalTextSchema(maxLength: number) {
-    return z
-        .string()
-        .trim()
-        .max(maxLength, { error: () => i18n.t('validation.maxLength', { maxLength }) });
+    return v.pipe(
+        v.string(),
+        v.trim(),
+        v.maxLength(maxLength, () => i18n.t('validation.maxLength', { maxLength }))
+    );
 }
 
 export function createRequiredTextSchema(maxLength: number) {
-    return createOptionalTextSchema(maxLength).min(1, { error: () => i18n.t('fieldErrors.required') });
+    return v.pipe(
+        createOptionalTextSchema(maxLength),
+        v.nonEmpty(() => i18n.t('fieldErrors.required'))
+    );
 }
 
 export function createWholeNumberSchema(min: number, max: number) {
-    const issue = { error: () => i18n.t('validation.wholeNumber', { min, max }) };
-    return z.string().transform(parseWholeNumber).pipe(z.number(issue).min(min, issue).max(max, issue));
+    const getMessage = () => i18n.t('validation.wholeNumber', { min, max });
+    return v.pipe(
+        v.string(),
+        v.transform(parseWholeNumber),
+        v.number(getMessage),
+        v.minValue(min, getMessage),
+        v.maxValue(max, getMessage)
+    );
 }
 
 /** Accepts spaces, dashes, parentheses and a +91, 91 or 0 prefix, and yields the ten digits. */
-export const mobileSchema = z
-    .string()
+export const mobileSchema = v.pipe(
+    v.string(),
     // Numbers copied from the contacts app are wrapped in the direction marks U+202A to U+202E.
-    .transform((text) => toLatinDigits(text).replace(/[\s()\u202A-\u202E-]/g, ''))
-    .pipe(z.string().regex(/^(\+?91|0)?\d{10}$/, { error: () => i18n.t('validation.mobile') }))
-    .transform((mobile) => mobile.slice(-10));
+    v.transform((text) => toLatinDigits(text).replace(/[\s()\u202A-\u202E-]/g, '')),
+    v.regex(/^(\+?91|0)?\d{10}$/, () => i18n.t('validation.mobile')),
+    v.transform((mobile) => mobile.slice(-10))
+);
 
-export const pinSchema = z.string().length(PIN_LENGTH, { error: () => i18n.t('validation.pin') });
+export const pinSchema = v.pipe(
+    v.string(),
+    v.length(PIN_LENGTH, () => i18n.t('validation.pin'))
+);
 
-/** The `refine` options of a form that asks for a new PIN twice. */
-export const pinMismatchIssue = { path: ['pinConfirmation'], error: () => i18n.t('validation.pinMismatch') };
+/** Returns the output of `schema`, or undefined while `input` is invalid. */
+export function parseIfValid<Output>(schema: v.GenericSchema<unknown, Output>, input: unknown): Output | undefined {
+    const result = v.safeParse(schema, input);
+    return result.success ? result.output : undefined;
+}

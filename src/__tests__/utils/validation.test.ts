@@ -1,3 +1,5 @@
+import { parse, safeParse } from 'valibot';
+
 import { createWholeNumberSchema, mobileSchema, parsePaise } from '../../utils/validation';
 
 describe('mobileSchema', () => {
@@ -11,15 +13,15 @@ describe('mobileSchema', () => {
         '९८७६५४३२१०',
         '\u202A+91 98765 43210\u202C'
     ])('reads %j', (text) => {
-        expect(mobileSchema.parse(text)).toBe('9876543210');
+        expect(parse(mobileSchema, text)).toBe('9876543210');
     });
 
     it('keeps a ten-digit number that starts with 91', () => {
-        expect(mobileSchema.parse('9198765432')).toBe('9198765432');
+        expect(parse(mobileSchema, '9198765432')).toBe('9198765432');
     });
 
     it.each(['', '987654321', '98765432101', '+1 9876543210', '98765o3210'])('refuses %j', (text) => {
-        expect(mobileSchema.safeParse(text).error.issues[0].message).toBe('Enter a 10-digit mobile number.');
+        expect(safeParse(mobileSchema, text).issues[0].message).toBe('Enter a 10-digit mobile number.');
     });
 });
 
@@ -27,11 +29,11 @@ describe('createWholeNumberSchema', () => {
     const schema = createWholeNumberSchema(1, 5000);
 
     it.each(['1000', '1,000', ' 1 000 ', '१०००'])('reads %j', (text) => {
-        expect(schema.parse(text)).toBe(1000);
+        expect(parse(schema, text)).toBe(1000);
     });
 
     it.each(['', '0', '5001', '1.5', '-3', '1e3'])('refuses %j and names the range', (text) => {
-        expect(schema.safeParse(text).error.issues[0].message).toBe('Enter a whole number from 1 to 5,000.');
+        expect(safeParse(schema, text).issues[0].message).toBe('Enter a whole number from 1 to 5,000.');
     });
 });
 

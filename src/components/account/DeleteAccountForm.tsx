@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useDeleteAccountMutation } from '../../hooks/account/useAccountMutations';
 import { useDistributorQuery } from '../../hooks/useDistributorQuery';
@@ -10,7 +10,7 @@ import { FormScreen } from '../FormScreen';
 import { Notice } from '../Notice';
 import { PinField } from '../PinField';
 
-const schema = z.object({ pin: pinSchema });
+const schema = v.object({ pin: pinSchema });
 
 export function DeleteAccountForm({ balance }: { balance: number }) {
     const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { i18n } from '../../i18n/i18n';
@@ -8,15 +8,13 @@ import { FormSheet } from '../FormSheet';
 import { TextField } from '../TextField';
 
 // A code of the wrong length is refused here, so that it does not count towards the server's guessing limit.
-const schema = z.object({
-    shortCode: z
-        .string()
-        .transform((text) =>
-            toLatinDigits(text)
-                .replace(/[\s\u2010-\u2015-]/g, '')
-                .toUpperCase()
-        )
-        .pipe(z.string().regex(/^[A-Z0-9]{8}$/, { error: () => i18n.t('camera.shortCode.invalid') }))
+const schema = v.object({
+    shortCode: v.pipe(
+        v.string(),
+        v.transform((text) => toLatinDigits(text).replace(/[\s\u2010-\u2015-]/g, '')),
+        v.toUpperCase(),
+        v.regex(/^[A-Z0-9]{8}$/, () => i18n.t('camera.shortCode.invalid'))
+    )
 });
 
 interface ShortCodeSheetProps {

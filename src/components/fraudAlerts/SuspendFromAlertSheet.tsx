@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useToast } from '../../contexts/ToastContext';
 import { useSuspendFromAlertMutation } from '../../hooks/fraudAlerts/useFraudAlerts';
@@ -15,8 +15,11 @@ import { RowGroup } from '../RowGroup';
 import { TextField } from '../TextField';
 import { listSuspendableMechanics } from './suspendableMechanics';
 
-const schema = z.object({
-    mechanicId: z.string().min(1, { error: () => i18n.t('fraudAlerts.mechanicRequired') }),
+const schema = v.object({
+    mechanicId: v.pipe(
+        v.string(),
+        v.nonEmpty(() => i18n.t('fraudAlerts.mechanicRequired'))
+    ),
     reason: createOptionalTextSchema(maxLengths.note)
 });
 

@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { spacing } from '../../constants/theme';
 import { useToast } from '../../contexts/ToastContext';
@@ -14,7 +14,7 @@ import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';
 import { BarcodeScanner } from './BarcodeScanner';
 
-const schema = z.object({
+const schema = v.object({
     name: createRequiredTextSchema(maxLengths.partName),
     sku: createRequiredTextSchema(maxLengths.sku),
     barcode: createOptionalTextSchema(maxLengths.barcode)

@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useValidatedForm } from '../../hooks/useValidatedForm';
-import { createWholeNumberSchema } from '../../utils/validation';
+import { createWholeNumberSchema, parseIfValid } from '../../utils/validation';
 import { FormSheet } from '../FormSheet';
 import { Notice } from '../Notice';
 import { TextField } from '../TextField';
@@ -29,12 +29,12 @@ export function CorrectionSheet({ printedCount, quantity, onCorrect, onClose }: 
     const { t } = useTranslation();
     const countSchema = createWholeNumberSchema(0, quantity);
     const form = useValidatedForm({
-        schema: z.object({ printedCount: countSchema }),
+        schema: v.object({ printedCount: countSchema }),
         defaultValues: { printedCount: String(printedCount) },
         onSubmit: (values) => onCorrect(values.printedCount).then(onClose)
     });
     const typedCount = useWatch({ control: form.control, name: 'printedCount' });
-    const correctedCount = countSchema.safeParse(typedCount).data ?? printedCount;
+    const correctedCount = parseIfValid(countSchema, typedCount) ?? printedCount;
 
     return (
         <FormSheet

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { LabelRange } from '../../printing/printRange';
@@ -20,12 +20,13 @@ export function ReprintSheet({ printedCount, onReprint, onClose }: ReprintSheetP
     // A label beyond printedCount would be printed a second time when the batch resumes.
     const labelIndexSchema = createWholeNumberSchema(1, printedCount);
     const form = useValidatedForm({
-        schema: z
-            .object({ firstLabelIndex: labelIndexSchema, lastLabelIndex: labelIndexSchema })
-            .refine((range) => range.firstLabelIndex <= range.lastLabelIndex, {
-                path: ['lastLabelIndex'],
-                error: t('print.reprint.reversedRange')
-            }),
+        schema: v.pipe(
+            v.object({ firstLabelIndex: labelIndexSchema, lastLabelIndex: labelIndexSchema }),
+            v.forward(
+                v.check((range) => range.firstLabelIndex <= range.lastLabelIndex, t('print.reprint.reversedRange')),
+                ['lastLabelIndex']
+            )
+        ),
         defaultValues: { firstLabelIndex: '', lastLabelIndex: '' },
         onSubmit(range) {
             onClose();

@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { ClaimDraft } from '../../hooks/redeem/useClaimFlow';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { formatNumber } from '../../utils/formatters';
-import { parseWholeNumber } from '../../utils/validation';
+import { parseIfValid, parseWholeNumber } from '../../utils/validation';
 import { Card } from '../Card';
 import { ChipGroup } from '../ChipGroup';
 import { FormScreen } from '../FormScreen';
@@ -35,21 +35,19 @@ export function RedeemForm({
     const { balance } = wallet;
     const { minRedeem, paisePerPoint } = distributor;
 
-    const pointsSchema = z
-        .string()
-        .transform(parseWholeNumber)
-        .pipe(
-            z
-                .number(t('redeem.amountInvalid'))
-                .min(minRedeem, t('redeem.amountTooSmall', { minRedeem }))
-                .max(balance, t('redeem.amountTooLarge', { balance }))
-        );
+    const pointsSchema = v.pipe(
+        v.string(),
+        v.transform(parseWholeNumber),
+        v.number(t('redeem.amountInvalid')),
+        v.minValue(minRedeem, t('redeem.amountTooSmall', { minRedeem })),
+        v.maxValue(balance, t('redeem.amountTooLarge', { balance }))
+    );
     const form = useValidatedForm({
-        schema: z.object({ points: pointsSchema }),
+        schema: v.object({ points: pointsSchema }),
         defaultValues: { points: formatNumber(initialPoints ?? minRedeem) },
         onSubmit: ({ points }) => onSubmit({ points, remainingBalance: balance - points })
     });
-    const validPoints = pointsSchema.safeParse(useWatch({ control: form.control, name: 'points' })).data;
+    const validPoints = parseIfValid(pointsSchema, useWatch({ control: form.control, name: 'points' }));
 
     const presets = PRESET_MULTIPLES.map((multiple) => multiple * minRedeem)
         .filter((value) => value < balance)

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useToast } from '../../contexts/ToastContext';
 import { useUpdateSettingsMutation } from '../../hooks/settings/useSettings';
@@ -22,7 +22,7 @@ export function TextSettingSheet({ name, settings, onClose }: TextSettingSheetPr
     const { schema, keyboardType, getInitialText } = textSettings[name];
 
     const form = useValidatedForm({
-        schema: z.object({ [name]: schema }),
+        schema: v.object({ [name]: schema }),
         defaultValues: { [name]: getInitialText(settings) },
         onSubmit: async (request) => {
             await updateMutation.mutateAsync(request);

@@ -1,5 +1,5 @@
 import type { KeyboardTypeOptions } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { i18n } from '../../i18n/i18n';
 import type { Settings } from '../../services/schema.gen';
@@ -22,12 +22,10 @@ interface TextSetting {
     keyboardType: KeyboardTypeOptions;
     getInitialText: (settings: Settings) => string;
     /** Converts the typed text to the request's value. */
-    schema: z.ZodType<string | number, string>;
+    schema: v.GenericSchema<string, string | number>;
 }
 
-const pointValueIssue = {
-    error: () => i18n.t('settings.pointValueInvalid', { max: formatRupees(MAX_PAISE_PER_POINT) })
-};
+const getPointValueMessage = () => i18n.t('settings.pointValueInvalid', { max: formatRupees(MAX_PAISE_PER_POINT) });
 
 /** The settings that are edited in a single text field. */
 export const textSettings: Record<TextSettingName, TextSetting> = {
@@ -39,7 +37,7 @@ export const textSettings: Record<TextSettingName, TextSetting> = {
     supportPhone: {
         keyboardType: 'phone-pad',
         getInitialText: ({ supportPhone = '' }) => supportPhone,
-        schema: z.string().trim().transform(toLatinDigits)
+        schema: v.pipe(v.string(), v.trim(), v.transform(toLatinDigits))
     },
     referralBonus: {
         keyboardType: 'number-pad',
@@ -54,9 +52,11 @@ export const textSettings: Record<TextSettingName, TextSetting> = {
     paisePerPoint: {
         keyboardType: 'decimal-pad',
         getInitialText: ({ paisePerPoint }) => (paisePerPoint ? (paisePerPoint / PAISE_PER_RUPEE).toFixed(2) : ''),
-        schema: z
-            .string()
-            .transform(parsePaise)
-            .pipe(z.number(pointValueIssue).max(MAX_PAISE_PER_POINT, pointValueIssue))
+        schema: v.pipe(
+            v.string(),
+            v.transform(parsePaise),
+            v.number(getPointValueMessage),
+            v.maxValue(MAX_PAISE_PER_POINT, getPointValueMessage)
+        )
     }
 };

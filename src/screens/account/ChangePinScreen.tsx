@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
@@ -7,12 +7,20 @@ import { PinField } from '../../components/PinField';
 import { useToast } from '../../contexts/ToastContext';
 import { useChangePinMutation } from '../../hooks/account/useAccountMutations';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { i18n } from '../../i18n/i18n';
 import type { StackScreenProps } from '../../navigation/routes';
-import { pinMismatchIssue, pinSchema } from '../../utils/validation';
+import { pinSchema } from '../../utils/validation';
 
-const schema = z
-    .object({ currentPin: pinSchema, newPin: pinSchema, pinConfirmation: z.string() })
-    .refine(({ newPin, pinConfirmation }) => newPin === pinConfirmation, pinMismatchIssue);
+const schema = v.pipe(
+    v.object({ currentPin: pinSchema, newPin: pinSchema, pinConfirmation: v.string() }),
+    v.forward(
+        v.check(
+            ({ newPin, pinConfirmation }) => newPin === pinConfirmation,
+            () => i18n.t('validation.pinMismatch')
+        ),
+        ['pinConfirmation']
+    )
+);
 
 export function ChangePinScreen({ navigation }: StackScreenProps<'ChangePin'>) {
     const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
@@ -12,7 +12,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { formatMobile } from '../../utils/formatters';
 import { createOptionalTextSchema, createRequiredTextSchema, maxLengths } from '../../utils/validation';
 
-const schema = z.object({
+const schema = v.object({
     name: createRequiredTextSchema(maxLengths.name),
     shopName: createOptionalTextSchema(maxLengths.name),
     city: createOptionalTextSchema(maxLengths.name)

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
@@ -14,11 +14,12 @@ import { i18n } from '../../i18n/i18n';
 import type { StackScreenProps } from '../../navigation/routes';
 import { pinSchema } from '../../utils/validation';
 
-const schema = z.object({
-    upiId: z
-        .string()
-        .trim()
-        .regex(/^([^\s@]+@[^\s@.]+)?$/, { error: () => i18n.t('account.upi.invalid') }),
+const schema = v.object({
+    upiId: v.pipe(
+        v.string(),
+        v.trim(),
+        v.regex(/^([^\s@]+@[^\s@.]+)?$/, () => i18n.t('account.upi.invalid'))
+    ),
     pin: pinSchema
 });
 

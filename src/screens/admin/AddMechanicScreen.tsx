@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { FormScreen } from '../../components/FormScreen';
 import { MobileField } from '../../components/MobileField';
@@ -17,7 +17,7 @@ import {
     pinSchema
 } from '../../utils/validation';
 
-const schema = z.object({
+const schema = v.object({
     name: createRequiredTextSchema(maxLengths.name),
     mobile: mobileSchema,
     pin: pinSchema,

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { PartField } from '../../components/batches/PartField';
 import { PointsAtStake } from '../../components/batches/PointsAtStake';
@@ -13,18 +13,22 @@ import { useCreateBatchMutation } from '../../hooks/batches/useBatches';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { i18n } from '../../i18n/i18n';
 import type { StackScreenProps } from '../../navigation/routes';
-import { createOptionalTextSchema, createWholeNumberSchema, maxLengths } from '../../utils/validation';
+import { createOptionalTextSchema, createWholeNumberSchema, maxLengths, parseIfValid } from '../../utils/validation';
 
 const MAX_POINTS_EACH = 1000;
 const MAX_QUANTITY = 5000;
 
-const sizeSchema = z.object({
+const sizeSchema = v.object({
     pointsEach: createWholeNumberSchema(1, MAX_POINTS_EACH),
     quantity: createWholeNumberSchema(1, MAX_QUANTITY)
 });
 
-const schema = sizeSchema.extend({
-    partId: z.string().min(1, { error: () => i18n.t('batches.form.partRequired') }),
+const schema = v.object({
+    ...sizeSchema.entries,
+    partId: v.pipe(
+        v.string(),
+        v.nonEmpty(() => i18n.t('batches.form.partRequired'))
+    ),
     name: createOptionalTextSchema(maxLengths.name)
 });
 
@@ -45,7 +49,7 @@ export function NewBatchScreen({ navigation, route }: StackScreenProps<'NewBatch
         }
     });
     const { control, setValue, formState } = form;
-    const size = sizeSchema.safeParse(useWatch({ control })).data;
+    const size = parseIfValid(sizeSchema, useWatch({ control }));
 
     useEffect(() => {
         if (part) {

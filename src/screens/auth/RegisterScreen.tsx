@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { AuthCard } from '../../components/auth/AuthCard';
 import { AuthHeading } from '../../components/auth/AuthHeading';
@@ -15,26 +15,28 @@ import { TextField } from '../../components/TextField';
 import { useRegisterMutation } from '../../hooks/auth/useRegisterMutation';
 import type { Credentials } from '../../hooks/auth/useSignInMutation';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { i18n } from '../../i18n/i18n';
 import type { Role } from '../../services/schema.gen';
-import {
-    createRequiredTextSchema,
-    maxLengths,
-    mobileSchema,
-    pinMismatchIssue,
-    pinSchema
-} from '../../utils/validation';
+import { createRequiredTextSchema, maxLengths, mobileSchema, pinSchema } from '../../utils/validation';
 
-const schema = z
-    .object({
+const schema = v.pipe(
+    v.object({
         name: createRequiredTextSchema(maxLengths.name),
         mobile: mobileSchema,
         shopName: createRequiredTextSchema(maxLengths.name),
         city: createRequiredTextSchema(maxLengths.name),
-        referralCode: z.string().trim(),
+        referralCode: v.pipe(v.string(), v.trim()),
         pin: pinSchema,
-        pinConfirmation: z.string()
-    })
-    .refine(({ pin, pinConfirmation }) => pin === pinConfirmation, pinMismatchIssue);
+        pinConfirmation: v.string()
+    }),
+    v.forward(
+        v.check(
+            ({ pin, pinConfirmation }) => pin === pinConfirmation,
+            () => i18n.t('validation.pinMismatch')
+        ),
+        ['pinConfirmation']
+    )
+);
 
 const defaultValues = { name: '', mobile: '', shopName: '', city: '', referralCode: '', pin: '', pinConfirmation: '' };
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { AuthCard } from '../../components/auth/AuthCard';
 import { AuthLayout } from '../../components/auth/AuthLayout';
@@ -22,7 +22,7 @@ import { hasErrorCode } from '../../services/apiError';
 import { getRejectionReason } from '../../services/auth.service';
 import { mobileSchema, pinSchema } from '../../utils/validation';
 
-const schema = z.object({ mobile: mobileSchema, pin: pinSchema });
+const schema = v.object({ mobile: mobileSchema, pin: pinSchema });
 
 export function SignInScreen({ onPending }: { onPending: (credentials: Credentials) => void }) {
     const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useToast } from '../../../contexts/ToastContext';
 import { useAdjustPointsMutation } from '../../../hooks/mechanics/useMechanicMutations';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
-import { createRequiredTextSchema, createWholeNumberSchema, maxLengths } from '../../../utils/validation';
+import { createRequiredTextSchema, createWholeNumberSchema, maxLengths, parseIfValid } from '../../../utils/validation';
 import { FormSheet } from '../../FormSheet';
 import { SegmentedControl } from '../../SegmentedControl';
 import { TextField } from '../../TextField';
@@ -17,7 +17,7 @@ const MAX_ADJUSTMENT_POINTS = 1_000_000;
 
 const directions = ['credit', 'debit'] as const;
 
-const schema = z.object({
+const schema = v.object({
     points: createWholeNumberSchema(1, MAX_ADJUSTMENT_POINTS),
     reason: createRequiredTextSchema(maxLengths.reason)
 });
@@ -40,7 +40,7 @@ export function AdjustPointsSheet({ mechanic, onClose }: MechanicSheetProps) {
             onClose();
         }
     });
-    const typedPoints = schema.shape.points.safeParse(useWatch({ control: form.control, name: 'points' })).data;
+    const typedPoints = parseIfValid(schema.entries.points, useWatch({ control: form.control, name: 'points' }));
 
     function describeBalance(): string {
         if (typedPoints === undefined) {

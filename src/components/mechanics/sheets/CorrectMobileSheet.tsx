@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useToast } from '../../../contexts/ToastContext';
 import { useCorrectMobileMutation } from '../../../hooks/mechanics/useMechanicMutations';
@@ -10,7 +10,7 @@ import { FormSheet } from '../../FormSheet';
 import { MobileField } from '../../MobileField';
 import type { MechanicSheetProps } from './mechanicSheetProps';
 
-const schema = z.object({ mobile: mobileSchema });
+const schema = v.object({ mobile: mobileSchema });
 
 export function CorrectMobileSheet({ mechanic, onClose }: MechanicSheetProps) {
     const { t } = useTranslation();

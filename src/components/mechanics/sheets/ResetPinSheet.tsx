@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useToast } from '../../../contexts/ToastContext';
 import { useResetPinMutation } from '../../../hooks/mechanics/useMechanicMutations';
@@ -10,7 +10,7 @@ import { FormSheet } from '../../FormSheet';
 import { PinField } from '../../PinField';
 import type { MechanicSheetProps } from './mechanicSheetProps';
 
-const schema = z.object({ pin: pinSchema });
+const schema = v.object({ pin: pinSchema });
 
 export function ResetPinSheet({ mechanic: { id, name, mobile }, onClose }: MechanicSheetProps) {
     const { t } = useTranslation();
