@@ -38,6 +38,18 @@ func TestOpen_LogsSlowQueryWithoutParameters(t *testing.T) {
 	assert.NotContains(t, output.String(), "SECRET")
 }
 
+func TestMigrate_RejectsOtherEncoding(t *testing.T) {
+	databaseURL := testdb.CreateDatabase(t)
+	name := testdb.Open(t, databaseURL).Migrator().CurrentDatabase()
+	require.NoError(t, database.Drop(t.Context(), databaseURL))
+	statement := "CREATE DATABASE " + name + " ENCODING 'SQL_ASCII' LOCALE 'C' LOCALE_PROVIDER libc TEMPLATE template0"
+	require.NoError(t, testdb.New(t).Exec(statement).Error)
+
+	err := database.Migrate(t.Context(), testdb.Open(t, databaseURL))
+
+	assert.EqualError(t, err, "database encoding is SQL_ASCII, expected UTF8")
+}
+
 func TestMigrate_SucceedsOnConcurrentInstances(t *testing.T) {
 	databaseURL := testdb.CreateDatabase(t)
 	require.NoError(t, database.Drop(t.Context(), databaseURL))

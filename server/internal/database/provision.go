@@ -52,7 +52,8 @@ func CreateIfMissing(ctx context.Context, databaseURL string) error {
 		if exists, err := Exists(ctx, server, name); err != nil || exists {
 			return err
 		}
-		if _, err := server.Exec(ctx, "CREATE DATABASE "+pgx.Identifier{name}.Sanitize()); err != nil {
+		statement := "CREATE DATABASE " + pgx.Identifier{name}.Sanitize() + " ENCODING 'UTF8' TEMPLATE template0"
+		if _, err := server.Exec(ctx, statement); err != nil {
 			return fmt.Errorf("create database %q: %w", name, err)
 		}
 		return nil
