@@ -59,7 +59,8 @@ interface MetroOptions {
 /** Metro is reachable from the local network only when the API is. */
 export function startMetro({ port, apiBaseUrl, stdio }: MetroOptions): ChildProcess {
     const apiUrl = new URL(apiBaseUrl);
-    const hostFlag = apiUrl.hostname === '127.0.0.1' ? '--localhost' : '--lan';
+    const isLoopbackOnly = apiUrl.hostname === '127.0.0.1';
+    const hostFlag = isLoopbackOnly ? '--localhost' : '--lan';
 
     return spawn(
         process.execPath,
@@ -72,8 +73,8 @@ export function startMetro({ port, apiBaseUrl, stdio }: MetroOptions): ChildProc
                 // The project uses none of Expo's hosted services.
                 EXPO_OFFLINE: '1',
                 EXPO_NO_TELEMETRY: '1',
-                // Otherwise Expo downloads a desktop debugger in the background at start-up.
-                EXPO_UNSTABLE_HEADLESS: '1',
+                // Only a phone needs Expo's QR code and the desktop debugger that it downloads at start-up.
+                EXPO_UNSTABLE_HEADLESS: isLoopbackOnly ? '1' : '0',
                 EXPO_PUBLIC_DEV_API_PORT: apiUrl.port
             }
         }
