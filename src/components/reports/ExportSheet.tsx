@@ -15,6 +15,7 @@ import { RowGroup } from '../RowGroup';
 const worksheets = [
     { name: 'scans', icon: 'qr-code-outline' },
     { name: 'claims', icon: 'wallet-outline' },
+    { name: 'adjustments', icon: 'swap-vertical-outline' },
     { name: 'mechanics', icon: 'people-outline' }
 ] as const;
 

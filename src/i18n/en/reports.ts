@@ -35,9 +35,10 @@ export const reports = {
     pointsUnit: 'Points',
     export: {
         title: 'Export to Excel',
-        message: '{{range}}, in three sheets',
+        message: '{{range}}, in four sheets',
         scans: { title: 'Scans', detail: 'Who scanned which part, and when' },
         claims: { title: 'Claims', detail: 'Points, amount and status' },
+        adjustments: { title: 'Bonuses and adjustments', detail: 'Points and their reasons' },
         mechanics: { title: 'Mechanics', detail: 'Opening to closing balance' },
         download: 'Download',
         opened: 'The download is opening in your browser',

@@ -38,9 +38,10 @@ export const reports: Translation<typeof en.reports> = {
     pointsUnit: 'पॉइंट',
     export: {
         title: 'Excel में एक्सपोर्ट करें',
-        message: '{{range}} का हिसाब, तीन शीट में',
+        message: '{{range}} का हिसाब, चार शीट में',
         scans: { title: 'स्कैन', detail: 'किसने, कब, कौन-सा पार्ट स्कैन किया' },
         claims: { title: 'क्लेम', detail: 'पॉइंट, रकम और स्टेटस' },
+        adjustments: { title: 'बोनस और बदलाव', detail: 'पॉइंट और उनकी वजह' },
         mechanics: { title: 'मैकेनिक', detail: 'शुरुआती से आखिरी बैलेंस तक' },
         download: 'डाउनलोड करें',
         opened: 'डाउनलोड आपके ब्राउज़र में खुल रहा है',
