@@ -7,6 +7,7 @@ import { loseResponse } from '../../dev/api/replies';
 import { createFakePhone } from '../../dev/fakes/fakePhone';
 import { pollRecordedPushes } from '../../dev/fakes/pollRecordedPushes';
 import { mountApp } from '../../src/__tests__/support/mountApp';
+import { cancelQueryTimers } from '../../src/__tests__/support/queryTimers';
 import type { Account } from './api';
 import { addTeardownStep, getBaseUrl } from './testServer';
 
@@ -16,6 +17,7 @@ import { addTeardownStep, getBaseUrl } from './testServer';
  */
 export async function launchApp(account?: Account, { hasPushToken = true } = {}) {
     await cleanupAsync();
+    cancelQueryTimers();
     await AsyncStorage.clear();
 
     const requestLinesToLose = new Set<string>();
