@@ -1,18 +1,13 @@
 -- +goose Up
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
--- PostgreSQL parses and evaluates a table's CHECK constraints on every update, but a domain's only on assignment.
-CREATE DOMAIN user_role AS text CHECK (VALUE IN ('admin', 'mechanic'));
-CREATE DOMAIN user_status AS text CHECK (VALUE IN ('pending', 'active', 'rejected', 'suspended', 'deleted'));
-CREATE DOMAIN mobile_number AS text CHECK (VALUE ~ '^[0-9]{10}$');
-
 -- Every scan updates the totals of one row. They are not indexed, and the fill factor leaves room for the
 -- new row version on the same page, so that update writes to no index.
 CREATE TABLE users (
     id                   uuid PRIMARY KEY,
     auth_uid             text NOT NULL CONSTRAINT users_auth_uid_key UNIQUE,
-    role                 user_role NOT NULL,
-    status               user_status NOT NULL,
+    role                 text NOT NULL CHECK (role IN ('admin', 'mechanic')),
+    status               text NOT NULL CHECK (status IN ('pending', 'active', 'rejected', 'suspended', 'deleted')),
 
     -- Totals derived from ledger_entries.
     balance              bigint NOT NULL DEFAULT 0 CHECK (balance >= 0),
@@ -21,7 +16,7 @@ CREATE TABLE users (
     last_earned_at       timestamptz,
 
     name                 text NOT NULL,
-    mobile               mobile_number CONSTRAINT users_mobile_key UNIQUE,
+    mobile               text CONSTRAINT users_mobile_key UNIQUE CHECK (mobile ~ '^[0-9]{10}$'),
     shop_name            text,
     city                 text,
     language             text NOT NULL DEFAULT 'en',
@@ -77,4 +72,3 @@ CREATE INDEX rate_limit_counters_expires_at_idx ON rate_limit_counters (expires_
 
 -- +goose Down
 DROP TABLE rate_limit_counters, pin_attempts, users;
-DROP DOMAIN mobile_number, user_status, user_role;
